@@ -1,0 +1,32 @@
+import { createInstance } from 'i18next'
+import { en } from './locales/en'
+import { fr } from './locales/fr'
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common'
+    resources: typeof en
+  }
+}
+
+/** The annotation makes a missing French key a type error. */
+const resources: Record<'en' | 'fr', typeof en> = { en, fr }
+
+/** Feature logic calls `i18n.t`; components use `useTranslation`. */
+export const i18n = createInstance()
+
+void i18n.init({
+  resources,
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // The text goes to native views, not into HTML. `skipOnVariables` keeps users' text literal.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+})
+
+/** Selects the first of `languageTags` that has a translation, and keeps its region for formats. */
+export async function selectLanguage(languageTags: string[]): Promise<void> {
+  const languageTag = languageTags.find((tag) => (tag.split('-')[0] ?? '') in resources)
+  await i18n.changeLanguage(languageTag ?? 'en')
+}
