@@ -1,0 +1,3 @@
+export interface AudioCapture {
+  requestPermission(): Promise<boolean>
+}

@@ -1,0 +1,3 @@
+export interface AudioOutput {
+  stopPlayback(): void
+}

@@ -1,0 +1,3 @@
+export interface CloudStore {
+  listObjects(): Promise<string[]>
+}

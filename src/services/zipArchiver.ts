@@ -1,0 +1,3 @@
+export interface ZipArchiver {
+  getUncompressedSize(archivePath: string): Promise<number>
+}
