@@ -1,0 +1,22 @@
+/** A half-open range. */
+export interface TimeRange {
+  startMs: number
+  endMs: number
+}
+
+/** Returns what remains of 0 to `durationMs` without `removedRanges`, which can be in any order. */
+export function subtractRanges(durationMs: number, removedRanges: TimeRange[]): TimeRange[] {
+  const sortedRanges = removedRanges
+    .filter((range) => range.startMs < Math.min(range.endMs, durationMs))
+    .sort((first, second) => first.startMs - second.startMs)
+
+  const remainingRanges: TimeRange[] = []
+  let startMs = 0
+  for (const removedRange of sortedRanges) {
+    if (removedRange.startMs > startMs)
+      remainingRanges.push({ startMs, endMs: removedRange.startMs })
+    startMs = Math.max(startMs, removedRange.endMs)
+  }
+  if (startMs < durationMs) remainingRanges.push({ startMs, endMs: durationMs })
+  return remainingRanges
+}
