@@ -1,0 +1,122 @@
+import { z } from 'zod'
+import { queryOneRow } from '@/database/rows'
+import type { Database } from '@/services/database'
+import { hasErrorCode } from '@/services/serviceError'
+import type { BackgroundWork } from '@/services/systemIntegration'
+import type { TaskOptions } from '@/services/task'
+import { createSerialRunner } from '@/utils/createSerialRunner'
+import { logError } from '@/utils/logError'
+import type { Job, JobKind } from './job'
+
+/**
+ * Does one job, and records its own outcome. The job stays queued if it was aborted, and waits for
+ * free space if it rejects with `disk-full`. Otherwise it is removed.
+ */
+export type JobHandler = (job: Job, options: Required<TaskOptions>) => Promise<void>
+
+export interface JobProgress {
+  recordingId: string
+  fraction: number
+}
+
+interface JobWorkerOptions {
+  kind: JobKind
+  runJob: JobHandler
+  database: Database
+  backgroundWork: BackgroundWork
+  isPaused(): boolean
+  getOpenRecordingId(): string | null
+  onProgress(progress: JobProgress | null): void
+}
+
+/** Runs the jobs of one kind, one at a time. */
+export interface JobWorker {
+  /** Aborts the running job if it should no longer run, and starts the next one. */
+  reviewJobs(): void
+  waitUntilIdle(): Promise<void>
+}
+
+const jobSchema = z.object({ id: z.number(), recordingId: z.string() })
+
+const RUNNABLE_JOBS = `
+  SELECT jobs.id, recording_id AS recordingId
+  FROM jobs CROSS JOIN recordings ON recordings.id = recording_id
+  WHERE kind = ? AND NOT is_waiting_for_space AND deleted_at IS NULL`
+
+export function createJobWorker(options: JobWorkerOptions): JobWorker {
+  const { kind, database } = options
+  let runningJob: (Job & { controller: AbortController }) | null = null
+
+  function findJob(recordingId: string | null): Promise<Job | null> {
+    return queryOneRow(database, jobSchema, `${RUNNABLE_JOBS} AND recording_id = ?`, [
+      kind,
+      recordingId,
+    ])
+  }
+
+  async function findNextJob(): Promise<Job | null> {
+    const sql = `${RUNNABLE_JOBS} ORDER BY recording_id IS ? DESC, created_at DESC LIMIT 1`
+    const job = await queryOneRow(database, jobSchema, sql, [kind, options.getOpenRecordingId()])
+    return options.isPaused() ? null : job
+  }
+
+  async function executeJob(job: Job): Promise<void> {
+    const controller = new AbortController()
+    const onProgress = (fraction: number): void =>
+      options.onProgress({ recordingId: job.recordingId, fraction })
+    runningJob = { ...job, controller }
+    // The job may have been replaced since it was selected.
+    scheduleReview()
+    onProgress(0)
+
+    let completionSql = 'DELETE FROM jobs WHERE id = ?'
+    try {
+      await options.runJob(job, { signal: controller.signal, onProgress })
+    } catch (error) {
+      if (controller.signal.aborted) return
+      if (hasErrorCode(error, 'disk-full')) {
+        completionSql = 'UPDATE jobs SET is_waiting_for_space = 1 WHERE id = ?'
+      } else {
+        logError(error)
+      }
+    } finally {
+      runningJob = null
+      options.onProgress(null)
+    }
+    await database.executeBatch([{ sql: completionSql, parameters: [job.id] }])
+  }
+
+  const executor = createSerialRunner(async () => {
+    if (!(await findNextJob())) return
+    await options.backgroundWork.runInBackground('processing', async () => {
+      for (let job = await findNextJob(); job; job = await findNextJob()) await executeJob(job)
+    })
+  })
+
+  async function shouldAbort(job: Job): Promise<boolean> {
+    if (options.isPaused() || (await findJob(job.recordingId))?.id !== job.id) return true
+    // Only a render keeps the user waiting, so only a render yields to the open recording.
+    if (kind !== 'render' || job.recordingId === options.getOpenRecordingId()) return false
+    return (await findJob(options.getOpenRecordingId())) !== null
+  }
+
+  const reviewer = createSerialRunner(async () => {
+    const job = runningJob
+    if (job && (await shouldAbort(job))) job.controller.abort()
+  })
+
+  function scheduleReview(): void {
+    reviewer.requestRun().catch(logError)
+  }
+
+  return {
+    reviewJobs() {
+      scheduleReview()
+      if (!options.isPaused()) executor.requestRun().catch(logError)
+    },
+    async waitUntilIdle() {
+      await executor.waitUntilIdle()
+      await reviewer.waitUntilIdle()
+    },
+  }
+}
