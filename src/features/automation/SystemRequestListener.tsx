@@ -1,0 +1,3 @@
+export function SystemRequestListener(): null {
+  return null
+}

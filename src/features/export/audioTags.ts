@@ -1,0 +1,12 @@
+import type { Recording } from '@/features/recordings/recording'
+import type { AudioTags } from '@/services/audioProcessor'
+
+/** Not translated, so that other software can search for it. */
+export const SYNTHESIZED_COMMENT = 'Synthesized speech: read by a system voice in Tonewell'
+
+export function buildAudioTags({
+  title,
+  isSynthesized,
+}: Pick<Recording, 'title' | 'isSynthesized'>): AudioTags {
+  return isSynthesized ? { title, comment: SYNTHESIZED_COMMENT } : { title }
+}

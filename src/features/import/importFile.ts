@@ -1,0 +1,121 @@
+import { ensureFreeSpace } from '@/features/cache/cacheSpace'
+import { acquireDecodedPcm, estimatePcmSizeBytes } from '@/features/enhancement/sourceAudio'
+import { UserFacingError } from '@/features/errors/userFacingError'
+import { createOriginalPath, storeOriginal } from '@/features/files/originalFiles'
+import { runInTemporaryDirectory } from '@/features/files/temporaryFiles'
+import { buildEnqueueStatement } from '@/features/jobs/job'
+import { MAX_DURATION_MS, MAX_FILE_SIZE_BYTES } from '@/features/recordings/limits'
+import { buildInsertRecordingStatements } from '@/features/recordings/newRecording'
+import type { AppCore } from '@/features/runtime/appCore'
+import { i18n } from '@/i18n'
+import type { AudioFileInfo } from '@/services/audioProcessor'
+import { convertFramesToMs, type PcmSource } from '@/services/pcm'
+import { ServiceError } from '@/services/serviceError'
+import { scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task'
+import type { IncomingFile } from '@/services/userInterface'
+import { createId } from '@/utils/createId'
+import { collapseWhitespace } from '@/utils/text'
+
+const COPY_PROGRESS_FRACTION = 0.15
+
+function buildTitle(fileName: string): string {
+  const baseName = fileName.normalize('NFC').replace(/\.[a-z0-9]{2,4}$/i, '')
+  return collapseWhitespace(baseName) || i18n.t('import:untitled')
+}
+
+function checkFileSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_FILE_SIZE_BYTES) return
+  throw new UserFacingError(
+    `sizeBytes (${sizeBytes}) exceeds the limit (${MAX_FILE_SIZE_BYTES})`,
+    i18n.t('import:tooLarge')
+  )
+}
+
+function checkDuration(durationMs: number): void {
+  if (durationMs <= MAX_DURATION_MS) return
+  throw new ServiceError(
+    'limit-exceeded',
+    `durationMs (${durationMs}) exceeds the limit (${MAX_DURATION_MS})`
+  )
+}
+
+/** Decoding proves that the file holds audio, and gives its exact duration. */
+async function readPcm(
+  core: AppCore,
+  inputPath: string,
+  fileInfo: AudioFileInfo,
+  options: TaskOptions
+): Promise<PcmSource> {
+  if (fileInfo.pcm) return fileInfo.pcm
+  await ensureFreeSpace(core, estimatePcmSizeBytes(fileInfo.declaredDurationMs ?? 0))
+  const request = { inputPath, outputPath: `${inputPath}.pcm`, maxDurationMs: MAX_DURATION_MS }
+  return core.audioProcessor.decodeFile(request, options)
+}
+
+/** Saves decoding the file twice. If it fails, the render decodes the original again. */
+async function cacheDecodedPcm(core: AppCore, recordingId: string, pcm: PcmSource): Promise<void> {
+  // The file is already on the volume, so the entry needs no further space.
+  const lease = await acquireDecodedPcm(
+    core,
+    { id: recordingId, durationMs: 0 },
+    async (outputPath) => {
+      await core.fileSystem.moveFile(pcm.path, outputPath)
+      return pcm
+    }
+  ).catch(() => null)
+  lease?.release()
+}
+
+/**
+ * Copies `file` unchanged into the library, queues its render and transcript, and returns the new
+ * recording's id. A refused file leaves no row and no file.
+ */
+export async function importFile(
+  core: AppCore,
+  file: IncomingFile,
+  options: TaskOptions = {}
+): Promise<string> {
+  checkFileSize(file.sizeBytes ?? 0)
+  await ensureFreeSpace(core, file.sizeBytes ?? 0)
+
+  return runInTemporaryDirectory(core.fileSystem, async (directory) => {
+    const temporaryPath = `${directory}/import`
+    await core.documentPicker.copyDocument(file, temporaryPath)
+    const originalSizeBytes = await core.fileSystem.getFileSize(temporaryPath)
+    checkFileSize(originalSizeBytes)
+    options.onProgress?.(COPY_PROGRESS_FRACTION)
+
+    const fileInfo = await core.audioProcessor.probeFile(temporaryPath)
+    checkDuration(fileInfo.declaredDurationMs ?? 0)
+    const pcm = await readPcm(
+      core,
+      temporaryPath,
+      fileInfo,
+      scaleProgress(options, COPY_PROGRESS_FRACTION, 1)
+    )
+    const durationMs = convertFramesToMs(pcm.frameCount)
+    checkDuration(durationMs)
+    if (durationMs === 0) throw new ServiceError('unsupported-format', 'frameCount is 0')
+    throwIfAborted(options.signal)
+
+    const id = createId()
+    const originalPath = createOriginalPath(fileInfo.extension)
+    const statements = [
+      ...buildInsertRecordingStatements({
+        id,
+        title: buildTitle(file.name),
+        createdAt: core.clock.getTimeMs(),
+        durationMs,
+        originalPath,
+        originalSizeBytes,
+        sampleRate: fileInfo.sampleRate,
+        bitDepth: fileInfo.bitDepth,
+        codec: fileInfo.codec,
+      }),
+      buildEnqueueStatement('transcribe', id),
+    ]
+    await storeOriginal(core, { temporaryPath, originalPath, statements })
+    if (!fileInfo.pcm) await cacheDecodedPcm(core, id, pcm)
+    return id
+  })
+}

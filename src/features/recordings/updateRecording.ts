@@ -1,0 +1,39 @@
+import { UserFacingError } from '@/features/errors/userFacingError'
+import { i18n } from '@/i18n'
+import type { Database } from '@/services/database'
+import { collapseWhitespace, countCharacters } from '@/utils/text'
+import { MAX_TITLE_LENGTH } from './limits'
+
+export async function renameRecording(
+  database: Database,
+  recordingId: string,
+  typedTitle: string
+): Promise<void> {
+  const title = collapseWhitespace(typedTitle)
+  const titleLength = countCharacters(title)
+  if (titleLength === 0 || titleLength > MAX_TITLE_LENGTH) {
+    throw new UserFacingError(
+      `titleLength (${titleLength}) is outside 1 to ${MAX_TITLE_LENGTH}`,
+      i18n.t('errors:titleLength', { limit: MAX_TITLE_LENGTH })
+    )
+  }
+  await database.executeBatch([
+    {
+      sql: 'UPDATE recordings SET title = ?, has_custom_title = 1 WHERE id = ?',
+      parameters: [title, recordingId],
+    },
+  ])
+}
+
+export async function setFavorite(
+  database: Database,
+  recordingId: string,
+  isFavorite: boolean
+): Promise<void> {
+  await database.executeBatch([
+    {
+      sql: 'UPDATE recordings SET is_favorite = ? WHERE id = ?',
+      parameters: [Number(isFavorite), recordingId],
+    },
+  ])
+}

@@ -1,0 +1,74 @@
+import { createPurchaseManager, type PurchaseManager } from '@/features/billing/purchaseManager'
+import { deleteUnfinishedCacheFiles } from '@/features/cache/cacheSpace'
+import { RESET_INTERRUPTED_RENDERS } from '@/features/enhancement/renderRequests'
+import { runRenderJob } from '@/features/enhancement/runRenderJob'
+import { RELEASE_STAGED_ORIGINALS } from '@/features/files/originalFiles'
+import { deleteTemporaryFiles } from '@/features/files/temporaryFiles'
+import { createImportQueue, type ImportQueue } from '@/features/import/importQueue'
+import { ensureDefaultProfile } from '@/features/profiles/profile'
+import { createRecorder, type Recorder } from '@/features/recorder/recorder'
+import { purgeExpiredRecordings } from '@/features/recordings/recentlyDeleted'
+import { runEncodeJob } from '@/features/recordings/runEncodeJob'
+import { runSuggestJob } from '@/features/suggestions/runSuggestJob'
+import { createSyncEngine, type SyncEngine } from '@/features/sync/syncEngine'
+import { runTranscribeJob } from '@/features/transcripts/runTranscribeJob'
+import type { Services } from '@/services/services'
+import { logError } from '@/utils/logError'
+import { createAppCore, type AppCore } from './appCore'
+
+/** The running app without its screens: the core, and the controllers that outlive a screen. */
+export interface AppRuntime extends AppCore {
+  recorder: Recorder
+  importQueue: ImportQueue
+  purchaseManager: PurchaseManager
+  syncEngine: SyncEngine
+  /** Ends all background work. Queued jobs stay queued. */
+  stop(): Promise<void>
+}
+
+/** Removes what a killed process left behind. Temporary files go first, to free a full disk. */
+async function recoverStorage(core: AppCore): Promise<void> {
+  await deleteTemporaryFiles(core.fileSystem)
+  await deleteUnfinishedCacheFiles(core)
+  await core.database.executeBatch([RELEASE_STAGED_ORIGINALS, RESET_INTERRUPTED_RENDERS])
+  await ensureDefaultProfile(core)
+}
+
+export async function startRuntime(services: Services): Promise<AppRuntime> {
+  const core = await createAppCore(services)
+  await recoverStorage(core)
+  await purgeExpiredRecordings(core)
+
+  const recorder = createRecorder(core)
+  const importQueue = createImportQueue(core)
+  const purchaseManager = createPurchaseManager(core)
+  const syncEngine = createSyncEngine(core)
+  await recorder.start()
+  await purchaseManager.start()
+  await syncEngine.start()
+  core.jobQueue.start({
+    render: (job, options) => runRenderJob(core, job, options),
+    encode: (job, options) => runEncodeJob(core, job, options),
+    transcribe: (job, options) => runTranscribeJob(core, job, options),
+    suggest: (job, options) => runSuggestJob(core, job, options),
+  })
+  // The user may have freed space while away. Purging also retries the jobs that wait for it.
+  const unsubscribe = core.appLifecycle.subscribeToForeground((isInForeground) => {
+    if (isInForeground) purgeExpiredRecordings(core).catch(logError)
+  })
+
+  async function stop(): Promise<void> {
+    unsubscribe()
+    core.jobQueue.pauseJobs()
+    await Promise.all([
+      recorder.stop(),
+      importQueue.stop(),
+      purchaseManager.stop(),
+      syncEngine.stop(),
+    ])
+    await core.jobQueue.waitUntilIdle()
+    await core.fileCollector.stop()
+  }
+
+  return { ...core, recorder, importQueue, purchaseManager, syncEngine, stop }
+}

@@ -1,0 +1,7 @@
+import type { Job } from '@/features/jobs/job'
+import type { AppCore } from '@/features/runtime/appCore'
+import type { TaskOptions } from '@/services/task'
+
+export async function runSuggestJob(core: AppCore, job: Job, options: TaskOptions): Promise<void> {
+  void [core, job, options]
+}

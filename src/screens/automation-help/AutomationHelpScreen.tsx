@@ -1,0 +1,3 @@
+export function AutomationHelpScreen(): null {
+  return null
+}

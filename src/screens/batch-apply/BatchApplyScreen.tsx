@@ -1,0 +1,3 @@
+export function BatchApplyScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function EncryptionScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function OrganizeScreen(): null {
+  return null
+}

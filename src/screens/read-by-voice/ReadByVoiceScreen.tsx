@@ -1,0 +1,3 @@
+export function ReadByVoiceScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function RecorderScreen(): null {
+  return null
+}

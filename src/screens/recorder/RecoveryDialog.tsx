@@ -1,0 +1,3 @@
+export function RecoveryDialog(): null {
+  return null
+}

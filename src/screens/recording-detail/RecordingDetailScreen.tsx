@@ -1,0 +1,3 @@
+export function RecordingDetailScreen(): null {
+  return null
+}
