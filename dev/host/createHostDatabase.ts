@@ -1,0 +1,45 @@
+import Libsql from 'libsql'
+import type { Database, SqlValue } from '@/services/database'
+import { ServiceError } from '@/services/serviceError'
+
+export interface HostDatabase extends Database {
+  close(): void
+}
+
+function translateError(error: unknown): unknown {
+  const isFull = error instanceof Error && 'code' in error && error.code === 'SQLITE_FULL'
+  return isFull ? new ServiceError('disk-full', error.message) : error
+}
+
+export function createHostDatabase(path: string): HostDatabase {
+  const connection = new Libsql(path)
+  connection.exec('PRAGMA busy_timeout = 10000')
+
+  function runStatement(sql: string, parameters: SqlValue[] = []): unknown[] {
+    // libsql binds every number as REAL; SQLite on the phones receives whole numbers as INTEGER.
+    const values = parameters.map((value) =>
+      Number.isSafeInteger(value) ? BigInt(value as number) : value
+    )
+    const statement = connection.prepare(sql)
+    if (statement.columns().length > 0) return statement.all(values)
+    statement.run(values)
+    return []
+  }
+
+  return {
+    async executeQuery(sql, parameters) {
+      return runStatement(sql, parameters)
+    },
+    async executeBatch(statements) {
+      connection.exec('BEGIN IMMEDIATE')
+      try {
+        for (const { sql, parameters } of statements) runStatement(sql, parameters)
+        connection.exec('COMMIT')
+      } catch (error) {
+        if (connection.inTransaction) connection.exec('ROLLBACK')
+        throw translateError(error)
+      }
+    },
+    close: () => connection.close(),
+  }
+}

@@ -1,0 +1,5 @@
+import type { ZipArchiver } from '@/services/zipArchiver'
+
+export function createHostZipArchiver(): ZipArchiver {
+  return { getUncompressedSize: async () => 0 }
+}
