@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Tonewell</string>
+    <string name="app_name" translatable="false">Tonewell</string>
 </resources>
