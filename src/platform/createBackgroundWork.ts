@@ -1,7 +1,7 @@
 import { backgroundSessions, HEADLESS_TASK_KEY } from '@tonewell/system-integration'
-import { t } from 'i18next'
 import { AppRegistry, AppState } from 'react-native'
 import { BackgroundSession } from '@/features/automation/BackgroundSession'
+import { i18n } from '@/i18n'
 import type { BackgroundWork, BackgroundWorkKind } from '@/services/systemIntegration'
 
 export function createBackgroundWork(): BackgroundWork {
@@ -14,7 +14,8 @@ export function createBackgroundWork(): BackgroundWork {
 
 function createSession(kind: BackgroundWorkKind): BackgroundSession {
   const session = new BackgroundSession({
-    startSession: () => backgroundSessions.startSession(kind, t(`automation:background.${kind}`)),
+    startSession: () =>
+      backgroundSessions.startSession(kind, i18n.t(`automation:background.${kind}`)),
     setProgress: (percent) => backgroundSessions.setSessionProgress(kind, percent),
     endSession: () => backgroundSessions.endSession(kind),
   })
