@@ -1,0 +1,6 @@
+export * from './colors'
+export * from './createThemedStyles'
+export * from './metrics'
+export * from './ThemeProvider'
+export * from './tint'
+export * from './typography'
