@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next'
+import type { Locale } from '@/services/environment'
 import { en } from './locales/en'
 import { fr } from './locales/fr'
 
@@ -25,8 +26,15 @@ void i18n.init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 })
 
-/** Selects the first of `languageTags` that has a translation, and keeps its region for formats. */
-export async function selectLanguage(languageTags: string[]): Promise<void> {
-  const languageTag = languageTags.find((tag) => (tag.split('-')[0] ?? '') in resources)
+let is24HourClock = false
+
+export function uses24HourClock(): boolean {
+  return is24HourClock
+}
+
+/** Selects the first preferred language that has a translation, and keeps its region for formats. */
+export async function applyLocale(locale: Locale): Promise<void> {
+  is24HourClock = locale.uses24HourClock()
+  const languageTag = locale.getLanguageTags().find((tag) => (tag.split('-')[0] ?? '') in resources)
   await i18n.changeLanguage(languageTag ?? 'en')
 }
