@@ -1,0 +1,77 @@
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import { Modal, Platform, StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import type { SharedValue } from 'react-native-reanimated'
+import { useTheme } from '@/theme'
+import { useAnimatedNumber } from './useAnimatedNumber'
+
+export interface ModalControlProps {
+  isVisible: boolean
+  /** Asks the parent to set `isVisible` to false: on the backdrop, Close or Android's back button. */
+  onClose: () => void
+  /**
+   * Called once the modal has left the screen. iOS presents one view controller at a time, so
+   * another modal, an alert, a share sheet or a modal screen must not open before this.
+   */
+  onDismissed?: () => void
+}
+
+interface AppModalProps extends ModalControlProps {
+  label: string
+  /** Called once the entry transition has ended. */
+  onPresented?: () => void
+  /** `progress` goes from 0 to 1 on entry, and back on exit. */
+  renderContent: (progress: SharedValue<number>) => ReactNode
+}
+
+/** A transparent `Modal` that stays presented, with its last content, during the exit transition. */
+export function AppModal({
+  isVisible,
+  label,
+  onClose,
+  onPresented,
+  onDismissed,
+  renderContent,
+}: AppModalProps): ReactElement {
+  const { motionDurationMs } = useTheme()
+  const progress = useAnimatedNumber(isVisible ? 1 : 0, 0)
+  const [presented, setPresented] = useState<Pick<AppModalProps, 'renderContent'> | null>(null)
+  if (isVisible && presented?.renderContent !== renderContent) setPresented({ renderContent })
+  const isPresented = presented !== null
+
+  const finishTransition = useEffectEvent(() => {
+    if (isVisible) return onPresented?.()
+    setPresented(null)
+    // Android has no dismiss event, and can present the next window at once.
+    if (Platform.OS === 'android') onDismissed?.()
+  })
+
+  useEffect(() => {
+    if (!isPresented) return
+    const timeoutId = setTimeout(() => finishTransition(), motionDurationMs)
+    return () => clearTimeout(timeoutId)
+  }, [isVisible, isPresented, motionDurationMs])
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      aria-label={label}
+      visible={isPresented}
+      onRequestClose={onClose}
+      onDismiss={onDismissed}
+    >
+      {/* On Android a modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView style={[styles.root, !isVisible && styles.exiting]}>
+        {presented?.renderContent(progress)}
+      </GestureHandlerRootView>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  exiting: { pointerEvents: 'none' },
+})
