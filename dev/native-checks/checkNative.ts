@@ -1,6 +1,7 @@
 import path from 'node:path'
 import { Argument, program } from 'commander'
 import { checkAndroidProject } from './checkAndroidProject'
+import { checkArm64Engine } from './checkArm64Engine'
 import { checkBundles } from './checkBundles'
 import { checkKotlinSyntax } from './checkKotlinSyntax'
 import { checkNitroBindings } from './checkNitroBindings'
@@ -16,6 +17,7 @@ const CHECKS: Record<string, NativeCheck> = {
   android: checkAndroidProject,
   bindings: checkNitroBindings,
   'nitro-cpp': checkNitroCpp,
+  arm64: checkArm64Engine,
   bundles: checkBundles,
 }
 
