@@ -8,7 +8,7 @@ import type {
   IncomingFile,
   SharedFile,
 } from '@/services/userInterface'
-import { translateFileErrors } from './createHostFileSystem'
+import { rethrowAsServiceError } from '@/services/translateNativeError'
 
 export function describeHostFile(path: string): IncomingFile {
   return { name: basename(path), sizeBytes: statSync(path).size, uri: path }
@@ -40,7 +40,7 @@ export class ScriptedUser {
     documentPicker: {
       pickDocuments: async () => this.pickedPaths.map(describeHostFile),
       copyDocument: (file, destinationPath) =>
-        translateFileErrors(copyFile(file.uri, destinationPath)),
+        copyFile(file.uri, destinationPath).catch(rethrowAsServiceError),
     },
     links: {
       getInitialLink: async () => null,

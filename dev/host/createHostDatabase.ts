@@ -1,14 +1,9 @@
 import Libsql from 'libsql'
 import type { Database, SqlValue } from '@/services/database'
-import { ServiceError } from '@/services/serviceError'
+import { translateNativeError } from '@/services/translateNativeError'
 
 export interface HostDatabase extends Database {
   close(): void
-}
-
-function translateError(error: unknown): unknown {
-  const isFull = error instanceof Error && 'code' in error && error.code === 'SQLITE_FULL'
-  return isFull ? new ServiceError('disk-full', error.message) : error
 }
 
 export function createHostDatabase(path: string): HostDatabase {
@@ -37,7 +32,7 @@ export function createHostDatabase(path: string): HostDatabase {
         connection.exec('COMMIT')
       } catch (error) {
         if (connection.inTransaction) connection.exec('ROLLBACK')
-        throw translateError(error)
+        throw translateNativeError(error)
       }
     },
     close: () => connection.close(),

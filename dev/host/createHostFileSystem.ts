@@ -4,19 +4,7 @@ import fs, { type FileHandle } from 'node:fs/promises'
 import { join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import type { DirectoryEntry, FileSystem } from '@/services/fileSystem'
-import { ServiceError } from '@/services/serviceError'
-
-/** Gives Node's errors the codes that features branch on. */
-export async function translateFileErrors<Result>(operation: Promise<Result>): Promise<Result> {
-  try {
-    return await operation
-  } catch (error) {
-    const { code, message } = error as NodeJS.ErrnoException
-    if (code === 'ENOSPC') throw new ServiceError('disk-full', message)
-    if (code === 'ENOENT') throw new ServiceError('file-not-found', message)
-    throw error
-  }
-}
+import { rethrowAsServiceError } from '@/services/translateNativeError'
 
 async function runWithFile<Result>(
   path: string,
@@ -70,25 +58,26 @@ export function createHostFileSystem(rootDirectory: string): FileSystem {
     dataDirectory,
     cacheDirectory,
     hasFile: async (path) => existsSync(path),
-    getFileSize: async (path) => (await translateFileErrors(fs.stat(path))).size,
+    getFileSize: async (path) => (await fs.stat(path).catch(rethrowAsServiceError)).size,
     async getFreeSpaceBytes() {
       const { bavail, bsize } = await fs.statfs(dataDirectory)
       return bavail * bsize
     },
     listDirectory,
-    createDirectory: async (path) =>
-      void (await translateFileErrors(fs.mkdir(path, { recursive: true }))),
+    async createDirectory(path) {
+      await fs.mkdir(path, { recursive: true }).catch(rethrowAsServiceError)
+    },
     deletePath: (path) => fs.rm(path, { recursive: true, force: true, maxRetries: 3 }),
     copyFile: (sourcePath, destinationPath) =>
-      translateFileErrors(fs.copyFile(sourcePath, destinationPath)),
+      fs.copyFile(sourcePath, destinationPath).catch(rethrowAsServiceError),
     moveFile: (sourcePath, destinationPath) =>
-      translateFileErrors(fs.rename(sourcePath, destinationPath)),
-    flushFile: (path) => translateFileErrors(runWithFile(path, (file) => file.sync())),
-    hashFile: (path) => translateFileErrors(hashFile(path)),
-    readText: (path) => translateFileErrors(fs.readFile(path, 'utf8')),
-    writeText: (path, text) => translateFileErrors(fs.writeFile(path, text)),
+      fs.rename(sourcePath, destinationPath).catch(rethrowAsServiceError),
+    flushFile: (path) => runWithFile(path, (file) => file.sync()).catch(rethrowAsServiceError),
+    hashFile: (path) => hashFile(path).catch(rethrowAsServiceError),
+    readText: (path) => fs.readFile(path, 'utf8').catch(rethrowAsServiceError),
+    writeText: (path, text) => fs.writeFile(path, text).catch(rethrowAsServiceError),
     readBytes: (path, offsetBytes, byteCount) =>
-      translateFileErrors(readBytes(path, offsetBytes, byteCount)),
-    appendBytes: (path, bytes) => translateFileErrors(fs.appendFile(path, bytes)),
+      readBytes(path, offsetBytes, byteCount).catch(rethrowAsServiceError),
+    appendBytes: (path, bytes) => fs.appendFile(path, bytes).catch(rethrowAsServiceError),
   }
 }

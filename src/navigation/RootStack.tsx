@@ -28,7 +28,11 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="Organize" component={OrganizeScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-      <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
+      <Stack.Screen
+        name="RecordingDetail"
+        component={RecordingDetailScreen}
+        getId={({ params }) => params.recordingId}
+      />
       <Stack.Screen name="ReadByVoice" component={ReadByVoiceScreen} />
       <Stack.Screen name="Profiles" component={ProfilesScreen} />
       <Stack.Screen name="BatchApply" component={BatchApplyScreen} />

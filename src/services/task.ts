@@ -26,3 +26,17 @@ export function scaleProgress(
       options.onProgress?.(startFraction + fraction * (endFraction - startFraction)),
   }
 }
+
+/** Returns `options` with its progress also going to `listener`. */
+export function addProgressListener(
+  options: TaskOptions,
+  listener: (fraction: number) => void
+): TaskOptions {
+  return {
+    signal: options.signal,
+    onProgress(fraction) {
+      listener(fraction)
+      options.onProgress?.(fraction)
+    },
+  }
+}

@@ -6,6 +6,7 @@ import { runInTemporaryDirectory } from '@/features/files/temporaryFiles'
 import { buildEnqueueStatement } from '@/features/jobs/job'
 import { MAX_DURATION_MS, MAX_FILE_SIZE_BYTES } from '@/features/recordings/limits'
 import { buildInsertRecordingStatements } from '@/features/recordings/newRecording'
+import { findRecording } from '@/features/recordings/recording'
 import type { AppCore } from '@/features/runtime/appCore'
 import { i18n } from '@/i18n'
 import type { AudioFileInfo } from '@/services/audioProcessor'
@@ -15,6 +16,11 @@ import { scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task
 import type { IncomingFile } from '@/services/userInterface'
 import { createId } from '@/utils/createId'
 import { collapseWhitespace } from '@/utils/text'
+
+export interface ImportedFile extends IncomingFile {
+  /** The id to give the recording. If it exists, the file is not imported again. */
+  recordingId?: string
+}
 
 const COPY_PROGRESS_FRACTION = 0.15
 
@@ -72,9 +78,11 @@ async function cacheDecodedPcm(core: AppCore, recordingId: string, pcm: PcmSourc
  */
 export async function importFile(
   core: AppCore,
-  file: IncomingFile,
+  file: ImportedFile,
   options: TaskOptions = {}
 ): Promise<string> {
+  const id = file.recordingId ?? createId()
+  if (await findRecording(core.database, id)) return id
   checkFileSize(file.sizeBytes ?? 0)
   await ensureFreeSpace(core, file.sizeBytes ?? 0)
 
@@ -98,7 +106,6 @@ export async function importFile(
     if (durationMs === 0) throw new ServiceError('unsupported-format', 'frameCount is 0')
     throwIfAborted(options.signal)
 
-    const id = createId()
     const originalPath = createOriginalPath(fileInfo.extension)
     const statements = [
       ...buildInsertRecordingStatements({

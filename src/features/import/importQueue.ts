@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { describeError } from '@/features/errors/userFacingError'
 import type { AppCore } from '@/features/runtime/appCore'
-import type { IncomingFile } from '@/services/userInterface'
+import { addProgressListener } from '@/services/task'
 import { createId } from '@/utils/createId'
-import { importFile } from './importFile'
+import { importFile, type ImportedFile } from './importFile'
 
 /** A file that is waiting, being imported, or refused. It leaves the list once it is a recording. */
 export interface ImportItem {
@@ -18,7 +18,7 @@ export interface ImportItem {
 export interface ImportQueue {
   items: StoreApi<ImportItem[]>
   /** Resolves to each file's recording id, or to null for one that was refused or cancelled. */
-  importFiles(files: IncomingFile[]): Promise<(string | null)[]>
+  importFiles(files: ImportedFile[]): Promise<(string | null)[]>
   /** Cancels an import, or dismisses a refusal. */
   removeItem(itemId: string): void
   /** Cancels every import and waits for it to end. */
@@ -45,14 +45,18 @@ export function createImportQueue(core: AppCore): ImportQueue {
 
   async function runImport(
     itemId: string,
-    file: IncomingFile,
+    file: ImportedFile,
     signal: AbortSignal
   ): Promise<string | null> {
     if (signal.aborted) return null
     const onProgress = (progressFraction: number): void => updateItem(itemId, { progressFraction })
     try {
       onProgress(0)
-      const recordingId = await importFile(core, file, { signal, onProgress })
+      const recordingId = await core.backgroundWork.runInBackground(
+        'processing',
+        (reportProgress) =>
+          importFile(core, file, addProgressListener({ signal, onProgress }, reportProgress))
+      )
       removeItem(itemId)
       return recordingId
     } catch (error) {
@@ -61,7 +65,7 @@ export function createImportQueue(core: AppCore): ImportQueue {
     }
   }
 
-  function enqueueFile(file: IncomingFile): Promise<string | null> {
+  function enqueueFile(file: ImportedFile): Promise<string | null> {
     const item = { id: createId(), name: file.name, progressFraction: null, errorMessage: null }
     const controller = new AbortController()
     controllersById.set(item.id, controller)
@@ -74,10 +78,7 @@ export function createImportQueue(core: AppCore): ImportQueue {
   return {
     items,
     removeItem,
-    importFiles(files) {
-      const results = Promise.all(files.map(enqueueFile))
-      return core.backgroundWork.runInBackground('processing', () => results)
-    },
+    importFiles: (files) => Promise.all(files.map(enqueueFile)),
     async stop() {
       items.getState().forEach((item) => removeItem(item.id))
       await lastImport

@@ -60,10 +60,12 @@ export function createJobWorker(options: JobWorkerOptions): JobWorker {
     return options.isPaused() ? null : job
   }
 
-  async function executeJob(job: Job): Promise<void> {
+  async function executeJob(job: Job, reportProgress: (fraction: number) => void): Promise<void> {
     const controller = new AbortController()
-    const onProgress = (fraction: number): void =>
+    const onProgress = (fraction: number): void => {
+      reportProgress(fraction)
       options.onProgress({ recordingId: job.recordingId, fraction })
+    }
     runningJob = { ...job, controller }
     // The job may have been replaced since it was selected.
     scheduleReview()
@@ -88,8 +90,10 @@ export function createJobWorker(options: JobWorkerOptions): JobWorker {
 
   const executor = createSerialRunner(async () => {
     if (!(await findNextJob())) return
-    await options.backgroundWork.runInBackground('processing', async () => {
-      for (let job = await findNextJob(); job; job = await findNextJob()) await executeJob(job)
+    await options.backgroundWork.runInBackground('processing', async (reportProgress) => {
+      for (let job = await findNextJob(); job; job = await findNextJob()) {
+        await executeJob(job, reportProgress)
+      }
     })
   })
 
