@@ -1,8 +1,8 @@
+import { SafeAreaProviderCompat } from '@react-navigation/elements'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactElement } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { ToastProvider } from '@/components'
 import { launchApp, type LaunchedApp } from '@/features/runtime/launchApp'
@@ -34,7 +34,7 @@ export function App({ services, fontScale }: AppProps): ReactElement {
   // The native splash screen stays until one of the two branches hides it.
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProviderCompat>
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
             {outcome && 'app' in outcome && <RunningApp {...outcome.app} fontScale={fontScale} />}
@@ -45,7 +45,7 @@ export function App({ services, fontScale }: AppProps): ReactElement {
             )}
           </I18nextProvider>
         </ServicesContext>
-      </SafeAreaProvider>
+      </SafeAreaProviderCompat>
     </GestureHandlerRootView>
   )
 }
