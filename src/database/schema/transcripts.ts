@@ -1,8 +1,9 @@
 export const transcriptsSchema: string[] = [
+  // A row means that the transcript is finished. It has no segments when no speech was found.
   `CREATE TABLE transcripts (
     recording_id TEXT PRIMARY KEY REFERENCES recordings (id) ON DELETE CASCADE,
-    state TEXT NOT NULL,
-    language_tag TEXT
+    language_tag TEXT NOT NULL,
+    has_corrections INTEGER NOT NULL DEFAULT 0
   )`,
   `CREATE TABLE transcript_segments (
     recording_id TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
@@ -21,4 +22,31 @@ export const transcriptsSchema: string[] = [
     title TEXT NOT NULL,
     PRIMARY KEY (recording_id, start_ms)
   ) WITHOUT ROWID`,
+
+  // The remaining tables describe work on this device, and are neither synced nor archived.
+  `CREATE TABLE transcription_requests (
+    recording_id TEXT PRIMARY KEY REFERENCES recordings (id) ON DELETE CASCADE,
+    -- Null follows the language in Settings.
+    language_tag TEXT,
+    -- Why the last attempt gave no transcript; null while it is queued.
+    failure TEXT
+  )`,
+  // The finished chunks of a transcription, from which an interrupted job resumes.
+  `CREATE TABLE transcription_chunks (
+    recording_id TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
+    language_tag TEXT NOT NULL,
+    start_ms INTEGER NOT NULL,
+    end_ms INTEGER NOT NULL,
+    -- A JSON array of segments.
+    segments TEXT NOT NULL,
+    PRIMARY KEY (recording_id, language_tag, start_ms)
+  )`,
+  // A row is deleted when the user accepts or dismisses it.
+  `CREATE TABLE suggestions (
+    recording_id TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
+    kind TEXT NOT NULL CHECK (kind IN ('title', 'summary', 'keywords', 'chapters')),
+    -- JSON, whose type depends on kind.
+    value TEXT NOT NULL,
+    PRIMARY KEY (recording_id, kind)
+  )`,
 ]

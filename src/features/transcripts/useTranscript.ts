@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
+import { findTranscript, listChapters, type Chapter, type Transcript } from './transcript'
+
+/** The data is null until a transcription has finished. */
+export function useTranscript(recordingId: string): UseQueryResult<Transcript | null> {
+  return useDatabaseQuery({
+    queryKey: ['transcript', recordingId],
+    tables: ['transcripts', 'transcript_segments'],
+    queryFn: ({ database }) => findTranscript(database, recordingId),
+  })
+}
+
+export function useChapters(recordingId: string): UseQueryResult<Chapter[]> {
+  return useDatabaseQuery({
+    queryKey: ['chapters', recordingId],
+    tables: ['chapters'],
+    queryFn: ({ database }) => listChapters(database, recordingId),
+  })
+}
