@@ -1,10 +1,142 @@
-import type { AudioCapture } from '@/services/audioCapture'
+import type {
+  AudioCapture,
+  AudioInput,
+  AudioInputs,
+  CaptureEvent,
+  CaptureNotification,
+  CaptureRequest,
+  CaptureSession,
+} from '@/services/audioCapture'
+import { convertMsToFrames } from '@/services/pcm'
+import { ServiceError } from '@/services/serviceError'
+import type { Unsubscribe } from '@/services/task'
 import type { FakeEnvironment } from './fakeEnvironment'
+import { encodePcm24, encodeWavHeader, generateSyllables } from './generatedAudio'
 
+const BLOCK_FRAME_COUNT = convertMsToFrames(50)
+const CLIPPING_GAIN = 30
+
+export const BUILT_IN_INPUT: AudioInput = { id: 'built-in', name: 'Microphone', kind: 'built-in' }
+export const USB_INPUT: AudioInput = { id: 'usb', name: 'USB microphone', kind: 'usb' }
+
+/**
+ * A microphone that delivers only what is pushed. Like a killed recorder, it never writes the sizes
+ * in its WAV header.
+ */
 export class FakeAudioCapture implements AudioCapture {
-  constructor(readonly environment: FakeEnvironment) {}
+  hasBatteryOptimization = false
+  isPaused = false
+  notification: CaptureNotification | null = null
+  /** The first input is the fallback. Inputs of kind `usb` follow the `externalInput` control. */
+  protected inputs = [BUILT_IN_INPUT, USB_INPUT]
+  private selectedInputId: string | null = null
+  private request: CaptureRequest | null = null
+  private pendingWrites = Promise.resolve()
+
+  constructor(readonly environment: FakeEnvironment) {
+    environment.controls.subscribe((values, previousValues) => {
+      if (values.externalInput === 'disconnected' && this.selectedInputId === USB_INPUT.id) {
+        this.selectedInputId = null
+      }
+      if (values.phoneCall === previousValues.phoneCall) return
+      this.emitEvent(values.phoneCall === 'active' ? 'interrupted' : 'interruption-ended')
+    })
+  }
+
+  get isCapturing(): boolean {
+    return this.request !== null
+  }
 
   async requestPermission(): Promise<boolean> {
-    return true
+    const { controls, alerts } = this.environment
+    if (controls.getState().microphonePermission === 'ask') {
+      const isAllowed = await alerts.requestConfirmation({
+        title: '“Tonewell” would like to access the microphone',
+        message: 'Tonewell records your voice. Recordings stay on this phone.',
+        confirmLabel: 'Allow',
+        cancelLabel: 'Don’t Allow',
+        isDestructive: false,
+      })
+      controls.setState({ microphonePermission: isAllowed ? 'granted' : 'denied' })
+    }
+    return controls.getState().microphonePermission === 'granted'
+  }
+
+  async listInputs(): Promise<AudioInputs> {
+    const isConnected = this.environment.controls.getState().externalInput === 'connected'
+    const availableInputs = this.inputs.filter((input) => isConnected || input.kind !== 'usb')
+    return { availableInputs, currentInputId: this.getCurrentInputId() }
+  }
+
+  async selectInput(inputId: string): Promise<void> {
+    this.selectedInputId = inputId
+  }
+
+  subscribeToInputChanges(listener: () => void): Unsubscribe {
+    return this.environment.controls.subscribe((values, previousValues) => {
+      if (values.externalInput !== previousValues.externalInput) listener()
+    })
+  }
+
+  async startCapture(request: CaptureRequest): Promise<CaptureSession> {
+    this.throwIfInCall()
+    if (this.request) throw new ServiceError('failed', 'A capture is already running')
+    if (request.outputPath) {
+      await this.environment.fileSystem.appendBytes(request.outputPath, encodeWavHeader(0))
+    }
+    this.request = request
+    this.isPaused = false
+    return {
+      pause: async () => void (this.isPaused = true),
+      resume: async () => {
+        this.throwIfInCall()
+        this.isPaused = false
+      },
+      showNotification: async (notification) => void (this.notification = notification),
+      stop: async () => {
+        this.request = null
+        this.notification = null
+        await this.pendingWrites
+      },
+    }
+  }
+
+  emitEvent(event: CaptureEvent): void {
+    this.request?.onEvent(event)
+  }
+
+  /** Delivers `durationMs` of speech-like syllables at once. */
+  pushAudio(durationMs: number): Promise<void> {
+    return this.pushSamples(generateSyllables(durationMs))
+  }
+
+  /** Delivers `inputSamples`, as the `inputSignal` control changes them, and resolves once stored. */
+  pushSamples(inputSamples: Float32Array): Promise<void> {
+    const { request, environment } = this
+    const { inputSignal, phoneCall } = environment.controls.getState()
+    if (!request || this.isPaused || phoneCall === 'active') return this.pendingWrites
+
+    const gain = { speech: 1, silence: 0, clipping: CLIPPING_GAIN }[inputSignal]
+    const samples = inputSamples.map((sample) => Math.min(Math.max(sample * gain, -1), 1))
+    const { outputPath } = request
+    if (outputPath) {
+      this.pendingWrites = this.pendingWrites
+        .then(() => environment.fileSystem.appendBytes(outputPath, encodePcm24(samples)))
+        .catch(() => request.onEvent('failed'))
+    }
+    for (let frame = 0; frame < samples.length; frame += BLOCK_FRAME_COUNT) {
+      request.onSamples(samples.subarray(frame, frame + BLOCK_FRAME_COUNT))
+    }
+    return this.pendingWrites
+  }
+
+  protected getCurrentInputId(): string | null {
+    return this.selectedInputId ?? this.inputs[0]?.id ?? null
+  }
+
+  private throwIfInCall(): void {
+    if (this.environment.controls.getState().phoneCall === 'active') {
+      throw new ServiceError('failed', 'The phoneCall control is active')
+    }
   }
 }
