@@ -1,11 +1,62 @@
-import type { Job } from '@/features/jobs/job'
+import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
+import { runWithLease } from '@/features/files/lease'
+import { buildEnqueueStatement, type Job } from '@/features/jobs/job'
 import type { AppCore } from '@/features/runtime/appCore'
-import type { TaskOptions } from '@/services/task'
+import { hasErrorCode, ServiceError } from '@/services/serviceError'
+import { scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task'
+import { findClosestLanguage, getDefaultLanguageTag } from './languages'
+import { transcribeSource } from './transcribeSource'
+import { buildSaveTranscriptStatements } from './transcript'
+import {
+  buildSetFailureStatement,
+  readTranscriptionStatus,
+  type TranscriptionFailure,
+} from './transcriptionStatus'
+
+const DECODING_FRACTION = 0.05
+
+/** Saves the transcript and returns null, or returns why this device cannot make one. */
+async function transcribeRecording(
+  core: AppCore,
+  recordingId: string,
+  options: TaskOptions
+): Promise<TranscriptionFailure | null> {
+  const languages = await core.transcriber.listLanguages()
+  if (languages.length === 0) return 'unsupported-device'
+  const status = await readTranscriptionStatus(core.database, recordingId)
+  const language = findClosestLanguage(languages, status.languageTag ?? getDefaultLanguageTag(core))
+  if (!language) return 'unsupported-language'
+  if (!language.isInstalled) return 'model-missing'
+  if (!(await core.transcriber.hasPermission())) return 'permission-denied'
+
+  const { languageTag } = language
+  const segments = await runWithLease(
+    acquireSourceAudio(core, recordingId, scaleProgress(options, 0, DECODING_FRACTION)),
+    (source) =>
+      transcribeSource(core, source, languageTag, scaleProgress(options, DECODING_FRACTION, 1))
+  )
+  throwIfAborted(options.signal)
+  await core.database.executeBatch([
+    ...buildSaveTranscriptStatements(recordingId, { languageTag, segments }),
+    { sql: 'DELETE FROM transcription_chunks WHERE recording_id = ?', parameters: [recordingId] },
+    buildEnqueueStatement('suggest', recordingId),
+  ])
+  return null
+}
 
 export async function runTranscribeJob(
   core: AppCore,
-  job: Job,
+  { recordingId }: Job,
   options: TaskOptions
 ): Promise<void> {
-  void [core, job, options]
+  const saveFailure = (failure: TranscriptionFailure | null): Promise<void> =>
+    core.database.executeBatch([buildSetFailureStatement(recordingId, failure)])
+  try {
+    await saveFailure(await transcribeRecording(core, recordingId, options))
+  } catch (error) {
+    // The queue keeps an aborted job, and one that waits for free space.
+    if (options.signal?.aborted || hasErrorCode(error, 'disk-full')) throw error
+    await saveFailure('failed')
+    if (!(error instanceof ServiceError)) throw error
+  }
 }
