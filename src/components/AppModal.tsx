@@ -64,7 +64,10 @@ export function AppModal({
       onDismiss={onDismissed}
     >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
-      <GestureHandlerRootView style={[styles.root, !isVisible && styles.exiting]}>
+      <GestureHandlerRootView
+        aria-hidden={!isVisible}
+        style={[styles.root, !isVisible && styles.exiting]}
+      >
         {presented?.renderContent(progress)}
       </GestureHandlerRootView>
     </Modal>

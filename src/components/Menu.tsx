@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
@@ -72,18 +72,25 @@ interface MenuProps {
 export function Menu({ label, items, renderAnchor }: MenuProps): ReactElement {
   const [anchorView, setAnchorView] = useState<View | null>(null)
   const [anchor, setAnchor] = useState<Rectangle | null>(null)
-  const closeMenu = (): void => setAnchor(null)
+  const [isOpen, setIsOpen] = useState(false)
+  const frame = useSafeAreaFrame()
+  function closeMenu(): void {
+    setIsOpen(false)
+    setAnchor(null)
+  }
   const { closeThenRun, handleDismissed } = useActionAfterDismissal(closeMenu)
 
-  function openMenu(): void {
+  // A change of `frame`, as in split screen, moves the anchor.
+  useEffect(() => {
+    if (!isOpen) return
     anchorView?.measure((_x, _y, width, height, x, y) => setAnchor({ x, y, width, height }))
-  }
+  }, [isOpen, anchorView, frame])
 
   return (
     <View ref={setAnchorView} collapsable={false}>
-      {renderAnchor(openMenu)}
+      {renderAnchor(() => setIsOpen(true))}
       <AppModal
-        isVisible={anchor !== null}
+        isVisible={isOpen && anchor !== null}
         label={label}
         onClose={closeMenu}
         onDismissed={handleDismissed}

@@ -147,7 +147,7 @@ export function SwipeRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { backgroundColor: colors.background },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.sm },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.control,
   },
-  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  badge: { position: 'absolute', top: -spacing.md, right: 0 },
 })
