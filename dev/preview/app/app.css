@@ -27,6 +27,10 @@ body,
   overflow: hidden;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 #app {
   display: flex;
 }
@@ -51,6 +55,9 @@ body,
 .home-indicator {
   position: fixed;
   z-index: 10000;
+  /* Contrasts with the app, whose own setting can override the system's appearance. */
+  color: #ffffff;
+  mix-blend-mode: difference;
   pointer-events: none;
 }
 

@@ -68,7 +68,7 @@ export function createPreviewApi(
     openLink: (url) => linkListeners.forEach((listener) => listener(url)),
     receiveSharedFile(file) {
       const { name, sizeBytes, uri } = registerFile(file)
-      fakes.systemRequests.enqueueRequest({ type: 'import', name, sizeBytes }, uri)
+      fakes.systemRequests.enqueueRequest({ type: 'file', fileName: name, sizeBytes }, uri)
     },
   }
 }

@@ -8,6 +8,7 @@ import { createControls } from './controls'
 import { createPreviewApi } from './createPreviewApi'
 import { SimulatedPhone } from './SimulatedPhone'
 import { showSplash } from './splash'
+import { suppressClicksAfterDrags } from './suppressClicksAfterDrags'
 
 /** Removes the options from the address, so that a reload does not repeat them. */
 function takeLaunchOptions(): LaunchOptions {
@@ -37,6 +38,7 @@ export async function startApp(): Promise<void> {
     if (language !== previousValues.language) void applyLocale(services.locale)
     notifyPanel()
   })
+  suppressClicksAfterDrags()
   window.preview = preview
   notifyPanel()
   const root = createRoot(document.getElementById('app') as HTMLElement)
