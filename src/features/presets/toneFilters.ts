@@ -7,6 +7,8 @@ const MIN_HIGH_PASS_HZ = 10
 const MAX_LOW_PASS_HZ = 20_000
 /** What Low cut at 100 adds to the preset's high-pass frequency. */
 const LOW_CUT_RANGE_HZ = 120
+/** A fourth-order Butterworth, steep enough that a bass boost does not bring rumble back. */
+const HIGH_PASS_SECTION_QS = [0.5412, 1.3066]
 
 const TONE_SLIDERS = ['warmth', 'clarity', 'presence', 'body'] as const
 
@@ -55,7 +57,11 @@ export function buildHighPassFilters(settings: SoundSettings): BiquadCoefficient
   )
   const lowCut = settings.lowCut / 100
   const offsetHz = lowCut * (lowCut > 0 ? LOW_CUT_RANGE_HZ : filter.frequencyHz)
-  return [{ ...filter, frequencyHz: filter.frequencyHz + offsetHz }]
+  return HIGH_PASS_SECTION_QS.map((q) => ({
+    ...filter,
+    frequencyHz: filter.frequencyHz + offsetHz,
+    q,
+  }))
     .filter(isAudible)
     .map(designBiquad)
 }
