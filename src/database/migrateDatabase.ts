@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { Database } from '@/services/database'
 import { queryOneRow } from './rows'
+import { batchesSchema } from './schema/batches'
 import { capturesSchema } from './schema/captures'
 import { processingSchema } from './schema/processing'
 import { profilesSchema } from './schema/profiles'
@@ -16,6 +17,7 @@ const MIGRATIONS: string[][] = [
     ...recordingsSchema,
     ...capturesSchema,
     ...processingSchema,
+    ...batchesSchema,
     ...transcriptsSchema,
     ...searchSchema,
     ...syncSchema,

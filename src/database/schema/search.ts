@@ -1,9 +1,8 @@
 function buildStaleTrigger(name: string, event: string, recordingIdsSql: string): string {
-  // An outer INSERT OR REPLACE or upsert overrides OR IGNORE in a trigger, hence the WHERE clause.
   return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
     INSERT INTO stale_search_documents (recording_id)
-    SELECT id FROM recordings
-    WHERE id IN (${recordingIdsSql}) AND id NOT IN (SELECT recording_id FROM stale_search_documents);
+    SELECT id FROM recordings WHERE id IN (${recordingIdsSql})
+    ON CONFLICT (recording_id) DO UPDATE SET revision = revision + 1;
   END`
 }
 
@@ -32,7 +31,9 @@ export const searchSchema: string[] = [
     VALUES ('delete', old.id, old.title, old.tags, old.transcript);
   END`,
   `CREATE TABLE stale_search_documents (
-    recording_id TEXT PRIMARY KEY REFERENCES recordings (id) ON DELETE CASCADE
+    recording_id TEXT PRIMARY KEY REFERENCES recordings (id) ON DELETE CASCADE,
+    -- Reveals a change that was made while the recording was being indexed.
+    revision INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID`,
   buildStaleTrigger('reindex_new_recording', 'INSERT ON recordings', 'new.id'),
   buildStaleTrigger('reindex_title', 'UPDATE OF title ON recordings', 'new.id'),

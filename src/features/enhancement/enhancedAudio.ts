@@ -100,7 +100,8 @@ export async function acquireEnhancedAudio(
       // The chain covers a preset that a new release has voiced differently.
       inputs: JSON.stringify([buildEditPlan(timeline), settings, buildDspChain(settings, null)]),
       metadataSchema: renderMetadataSchema,
-      estimatedSizeBytes: estimatePcmSizeBytes(timeline.durationMs),
+      // While it runs, a render also holds a scratch file.
+      estimatedSizeBytes: 2 * estimatePcmSizeBytes(timeline.durationMs),
       build: (outputPath, buildOptions) =>
         renderRecording(core, { recordingId, timeline, settings, outputPath }, buildOptions),
     },

@@ -1,4 +1,4 @@
-import { QueryClient, type QueryFilters } from '@tanstack/react-query'
+import { QueryClient, type Query } from '@tanstack/react-query'
 import type { ObservedDatabase } from '@/database/observeDatabase'
 
 declare module '@tanstack/react-query' {
@@ -16,13 +16,23 @@ export function createQueryClient(database: ObservedDatabase): QueryClient {
       mutations: { networkMode: 'always' },
     },
   })
+  const waitingQueries = new Set<Query>()
+
+  /** A fetch in progress finishes first, so that a stream of writes cannot starve the query. */
+  async function refetchQuery(query: Query): Promise<void> {
+    if (waitingQueries.has(query)) return
+    if (query.state.fetchStatus === 'fetching') {
+      waitingQueries.add(query)
+      await query.promise?.catch(() => undefined)
+      waitingQueries.delete(query)
+    }
+    await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true })
+  }
 
   database.subscribeToWrites((writtenTables) => {
-    const filters: QueryFilters = {
-      predicate: (query) => query.meta?.tables?.some((table) => writtenTables.has(table)) ?? false,
+    for (const query of queryClient.getQueryCache().getAll()) {
+      if (query.meta?.tables?.some((table) => writtenTables.has(table))) void refetchQuery(query)
     }
-    // Without the cancellation, a first fetch that began before the write would be kept.
-    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters))
   })
   return queryClient
 }
