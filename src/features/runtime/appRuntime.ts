@@ -9,6 +9,7 @@ import { ensureDefaultProfile } from '@/features/profiles/profile'
 import { createRecorder, type Recorder } from '@/features/recorder/recorder'
 import { purgeExpiredRecordings } from '@/features/recordings/recentlyDeleted'
 import { runEncodeJob } from '@/features/recordings/runEncodeJob'
+import { createSearchIndexer, type SearchIndexer } from '@/features/search/searchIndexer'
 import { runSuggestJob } from '@/features/suggestions/runSuggestJob'
 import { createSyncEngine, type SyncEngine } from '@/features/sync/syncEngine'
 import { runTranscribeJob } from '@/features/transcripts/runTranscribeJob'
@@ -21,6 +22,7 @@ export interface AppRuntime extends AppCore {
   recorder: Recorder
   importQueue: ImportQueue
   purchaseManager: PurchaseManager
+  searchIndexer: SearchIndexer
   syncEngine: SyncEngine
   /** Ends all background work. Queued jobs stay queued. */
   stop(): Promise<void>
@@ -42,6 +44,7 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
   const recorder = createRecorder(core)
   const importQueue = createImportQueue(core)
   const purchaseManager = createPurchaseManager(core)
+  const searchIndexer = createSearchIndexer(core.database)
   const syncEngine = createSyncEngine(core)
   await recorder.start()
   await purchaseManager.start()
@@ -67,8 +70,9 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
       syncEngine.stop(),
     ])
     await core.jobQueue.waitUntilIdle()
+    await searchIndexer.stop()
     await core.fileCollector.stop()
   }
 
-  return { ...core, recorder, importQueue, purchaseManager, syncEngine, stop }
+  return { ...core, recorder, importQueue, purchaseManager, searchIndexer, syncEngine, stop }
 }
