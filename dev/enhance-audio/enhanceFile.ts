@@ -1,0 +1,103 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { extname, join, resolve } from 'node:path'
+import { buildAddon } from '@dev/engine/engineBuild'
+import { describeHostFile } from '@dev/host/ScriptedUser'
+import { startHeadlessApp, type HeadlessApp } from '@dev/host/startHeadlessApp'
+import { grantPro } from '@dev/testing/grantPro'
+import { readSpeechSpectrum } from '@/features/enhancement/derivedAudio'
+import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
+import {
+  OUTPUT_PROFILES,
+  type OutputProfile,
+  type OutputProfileId,
+} from '@/features/export/outputProfiles'
+import { writeEnhancedFile } from '@/features/export/writeEnhancedFile'
+import { runWithLease } from '@/features/files/lease'
+import { importFile } from '@/features/import/importFile'
+import { createDefaultSettings, type SoundSettings } from '@/features/presets/soundSettings'
+import { NATURAL_PROFILE_ID } from '@/features/profiles/profile'
+import { saveProfile } from '@/features/profiles/updateProfile'
+import type { TaskOptions } from '@/services/task'
+
+export interface EnhanceOptions {
+  preset: string
+  intensity?: number
+  noiseRemoval?: number
+  tuning?: number
+  referenceAudio?: string
+  smartTrim?: boolean
+  outputProfile?: OutputProfileId
+}
+
+/** Writes the render as it is: mono 48 kHz, at its own level. */
+const RENDER_OUTPUT_PROFILE: OutputProfile = { ...OUTPUT_PROFILES.podcast, targetLufs: null }
+
+async function measureReference(
+  app: HeadlessApp,
+  path: string,
+  task: TaskOptions
+): Promise<number[]> {
+  const recordingId = await importFile(app, describeHostFile(resolve(path)), task)
+  const spectrum = await runWithLease(acquireSourceAudio(app, recordingId, task), (source) =>
+    readSpeechSpectrum(app, source, task)
+  )
+  if (spectrum.speechDurationMs === 0)
+    throw new Error(`--reference-audio (${path}) holds no speech`)
+  return spectrum.speechLevelsDb
+}
+
+async function buildSettings(
+  app: HeadlessApp,
+  options: EnhanceOptions,
+  task: TaskOptions
+): Promise<SoundSettings> {
+  const defaults = createDefaultSettings(options.preset)
+  const { referenceAudio } = options
+  return {
+    ...defaults,
+    intensity: options.intensity ?? defaults.intensity,
+    noiseRemoval: options.noiseRemoval ?? 0,
+    tuning: options.tuning ?? (referenceAudio ? 100 : 0),
+    referenceSpectrum: referenceAudio ? await measureReference(app, referenceAudio, task) : null,
+  }
+}
+
+/** Runs a fresh app in a temporary directory. Nothing remains but the output, and that only on success. */
+export async function enhanceFile(
+  inputPath: string,
+  outputPath: string,
+  options: EnhanceOptions,
+  signal?: AbortSignal
+): Promise<void> {
+  const format = extname(outputPath).slice(1).toLowerCase()
+  if (format !== 'wav' && format !== 'm4a')
+    throw new Error(`output (${outputPath}) must end in .wav or .m4a`)
+  if (resolve(inputPath) === resolve(outputPath))
+    throw new Error(`output (${outputPath}) is the input`)
+  const inputFile = describeHostFile(resolve(inputPath))
+  await buildAddon()
+
+  const rootDirectory = mkdtempSync(join(tmpdir(), 'tonewell-enhance-'))
+  let app: HeadlessApp | undefined
+  try {
+    app = await startHeadlessApp({ rootDirectory })
+    // The export renders by itself, and no transcript is needed.
+    app.jobQueue.pauseJobs()
+    await grantPro(app)
+    const settings = await buildSettings(app, options, { signal })
+    await saveProfile(app, NATURAL_PROFILE_ID, { name: options.preset, settings })
+    const recordingId = await importFile(app, inputFile, { signal })
+    const outputProfile = options.outputProfile
+      ? OUTPUT_PROFILES[options.outputProfile]
+      : RENDER_OUTPUT_PROFILE
+    await writeEnhancedFile(
+      app,
+      { recordingId, format, outputProfile, outputPath: resolve(outputPath) },
+      { signal }
+    )
+  } finally {
+    await app?.stop()
+    rmSync(rootDirectory, { recursive: true, force: true })
+  }
+}
