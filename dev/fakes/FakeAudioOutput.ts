@@ -7,6 +7,7 @@ import type {
 } from '@/services/audioOutput'
 import { convertMsToFrames, FRAMES_PER_MS } from '@/services/pcm'
 import type { Unsubscribe } from '@/services/task'
+import type { FakeControls } from './fakeControls'
 import type { FakeEnvironment } from './fakeEnvironment'
 
 const STEP_MS = 10
@@ -58,6 +59,19 @@ class FakeStream implements OutputStream {
   }
 }
 
+/** Reports a call, and an unplugged device, as the phone does. */
+export function subscribeToPauseEvents(
+  controls: FakeControls,
+  listener: (event: OutputEvent) => void
+): Unsubscribe {
+  return controls.subscribe((values, previousValues) => {
+    const hasCallBegun = values.phoneCall === 'active' && previousValues.phoneCall === 'none'
+    const isUnplugged =
+      values.externalInput === 'disconnected' && previousValues.externalInput === 'connected'
+    if (hasCallBegun || isUnplugged) listener({ type: 'pause' })
+  })
+}
+
 /** An output whose clock moves only in `advanceTime`. */
 export class FakeAudioOutput implements AudioOutput {
   isActive = false
@@ -67,16 +81,15 @@ export class FakeAudioOutput implements AudioOutput {
   private readonly listeners = new Set<(event: OutputEvent) => void>()
 
   constructor(readonly environment: FakeEnvironment) {
-    environment.controls.subscribe((values, previousValues) => {
-      const hasCallBegun = values.phoneCall === 'active' && previousValues.phoneCall === 'none'
-      const isUnplugged =
-        values.externalInput === 'disconnected' && previousValues.externalInput === 'connected'
-      if (hasCallBegun || isUnplugged) this.emitEvent({ type: 'pause' })
-    })
+    subscribeToPauseEvents(environment.controls, (event) => this.emitEvent(event))
   }
 
   async activate(): Promise<void> {
     this.isActive = true
+  }
+
+  async suspend(): Promise<void> {
+    this.streams.length = 0
   }
 
   async deactivate(): Promise<void> {

@@ -38,7 +38,9 @@ export type OutputEvent =
 export interface AudioOutput {
   /** Takes the audio session, and starts the clock. */
   activate(): Promise<void>
-  /** Stops the clock, and lets other apps play. */
+  /** Stops the clock and all streams. The lock-screen controls keep working. */
+  suspend(): Promise<void>
+  /** Also gives up the audio session, so that other apps can play. */
   deactivate(): Promise<void>
   getTimeMs(): number
   openStream(request: StreamRequest): OutputStream

@@ -133,8 +133,10 @@ export class Player {
     this.pause()
     this.unsubscribeFromEvents?.()
     this.unsubscribeFromEvents = null
-    if (hasAudioFocus(this.output, this.focusOwner)) this.output.setNowPlaying(null)
+    if (!hasAudioFocus(this.output, this.focusOwner)) return
     releaseAudioFocus(this.output, this.focusOwner)
+    this.output.setNowPlaying(null)
+    this.output.deactivate().catch(logError)
   }
 
   private handleEvent(event: OutputEvent): void {
@@ -154,7 +156,7 @@ export class Player {
     this.stopStream()
     this.state.setState({ isPlaying: false, positionMs, error })
     this.applyChange()
-    this.output.deactivate().catch(logError)
+    this.output.suspend().catch(logError)
   }
 
   /** Brings the lock screen and the stream in line with the state. */
