@@ -27,17 +27,14 @@ export class FakeAudioCapture implements AudioCapture {
   hasBatteryOptimization = false
   isPaused = false
   notification: CaptureNotification | null = null
-  /** The first input is the fallback. Inputs of kind `usb` follow the `externalInput` control. */
-  protected inputs = [BUILT_IN_INPUT, USB_INPUT]
-  private selectedInputId: string | null = null
+  /** Follows the `externalInput` control. */
+  protected externalInput = USB_INPUT
+  private selectedInputId = USB_INPUT.id
   private request: CaptureRequest | null = null
   private pendingWrites = Promise.resolve()
 
   constructor(readonly environment: FakeEnvironment) {
     environment.controls.subscribe((values, previousValues) => {
-      if (values.externalInput === 'disconnected' && this.selectedInputId === USB_INPUT.id) {
-        this.selectedInputId = null
-      }
       if (values.phoneCall === previousValues.phoneCall) return
       this.emitEvent(values.phoneCall === 'active' ? 'interrupted' : 'interruption-ended')
     })
@@ -63,8 +60,7 @@ export class FakeAudioCapture implements AudioCapture {
   }
 
   async listInputs(): Promise<AudioInputs> {
-    const isConnected = this.environment.controls.getState().externalInput === 'connected'
-    const availableInputs = this.inputs.filter((input) => isConnected || input.kind !== 'usb')
+    const availableInputs = [BUILT_IN_INPUT, ...(this.isConnected() ? [this.externalInput] : [])]
     return { availableInputs, currentInputId: this.getCurrentInputId() }
   }
 
@@ -130,8 +126,12 @@ export class FakeAudioCapture implements AudioCapture {
     return this.pendingWrites
   }
 
-  protected getCurrentInputId(): string | null {
-    return this.selectedInputId ?? this.inputs[0]?.id ?? null
+  protected getCurrentInputId(): string {
+    return this.isConnected() ? this.selectedInputId : BUILT_IN_INPUT.id
+  }
+
+  private isConnected(): boolean {
+    return this.environment.controls.getState().externalInput === 'connected'
   }
 
   private throwIfInCall(): void {
