@@ -44,7 +44,8 @@ export const transcriptsSchema: string[] = [
   // A row is deleted when the user accepts or dismisses it.
   `CREATE TABLE suggestions (
     recording_id TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
-    kind TEXT NOT NULL CHECK (kind IN ('title', 'summary', 'keywords', 'chapters')),
+    -- title, summary, keywords or chapters; or failure, when the model gave none of them.
+    kind TEXT NOT NULL,
     -- JSON, whose type depends on kind.
     value TEXT NOT NULL,
     PRIMARY KEY (recording_id, kind)

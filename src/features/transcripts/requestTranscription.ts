@@ -50,7 +50,7 @@ export function cancelTranscription(database: Database, recordingId: string): Pr
 }
 
 /** Queues each recording without a transcript that the chosen language or a new model may help. */
-export function retryMissingTranscripts(database: Database): Promise<void> {
+function retryMissingTranscripts(database: Database): Promise<void> {
   return database.executeBatch([
     {
       sql: `INSERT OR IGNORE INTO jobs (kind, recording_id)
@@ -82,5 +82,11 @@ export async function downloadLanguage(
       i18n.t('transcripts:download.scheduled', { language: name })
     )
   }
+  await retryMissingTranscripts(core.database)
+}
+
+/** Null follows the phone's language. */
+export async function setDefaultLanguage(core: AppCore, languageTag: string | null): Promise<void> {
+  await core.settings.updateSettings({ transcriptLanguageTag: languageTag })
   await retryMissingTranscripts(core.database)
 }

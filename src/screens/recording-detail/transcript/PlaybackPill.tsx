@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { AppPressable, AppText, Icon } from '@/components'
+import type { Player } from '@/features/playback/Player'
+import { usePlayerState } from '@/features/playback/usePlayer'
+import { formatDuration } from '@/i18n/format'
+import { createThemedStyles, MAX_BAR_TEXT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/theme'
+
+interface PlaybackPillProps {
+  player: Player
+  bottomInset: number
+  isPlayerHidden: boolean
+  isActiveLineHidden: boolean
+  onFollow: () => void
+}
+
+function PlayToggle({ player }: Pick<PlaybackPillProps, 'player'>): ReactElement {
+  const { t } = useTranslation('transcripts')
+  const styles = useStyles()
+  const isPlaying = usePlayerState(player, (state) => state.isPlaying)
+  const time = usePlayerState(player, (state) => formatDuration(state.positionMs))
+  return (
+    <AppPressable
+      aria-label={t(isPlaying ? 'pauseAt' : 'playAt', { time })}
+      onPress={() => player.togglePlayback()}
+      style={styles.action}
+    >
+      <Icon name={isPlaying ? 'pause-filled' : 'play-filled'} size={16} color="accentText" />
+      <AppText variant="secondary" weight="semibold" maxScale={MAX_BAR_TEXT_SCALE} isTabular>
+        {time}
+      </AppText>
+    </AppPressable>
+  )
+}
+
+/** Floats over the transcript with whichever is out of view: the play button, the active line. */
+export function PlaybackPill({
+  player,
+  bottomInset,
+  isPlayerHidden,
+  isActiveLineHidden,
+  onFollow,
+}: PlaybackPillProps): ReactElement | null {
+  const { t } = useTranslation('transcripts')
+  const styles = useStyles()
+  const isPlaying = usePlayerState(player, (state) => state.isPlaying)
+  const canFollow = isPlaying && isActiveLineHidden
+  if (!isPlayerHidden && !canFollow) return null
+
+  return (
+    <View style={[styles.pill, { bottom: bottomInset + spacing.md }]}>
+      {isPlayerHidden && <PlayToggle player={player} />}
+      {isPlayerHidden && canFollow && <View style={styles.divider} />}
+      {canFollow && (
+        <AppPressable onPress={onFollow} style={styles.action}>
+          <Icon name="locate-fixed" size={16} color="accentText" />
+          <AppText
+            variant="secondary"
+            weight="semibold"
+            color="accentText"
+            maxScale={MAX_BAR_TEXT_SCALE}
+          >
+            {t('follow')}
+          </AppText>
+        </AppPressable>
+      )}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pill: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.full,
+    backgroundColor: colors.floating,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.full,
+  },
+  divider: { width: 1, height: 20, backgroundColor: colors.border },
+}))
