@@ -5,3 +5,11 @@ test('a fresh install creates the default profile', async ({ app }) => {
 
   expect(await app.executeQuery('SELECT name FROM profiles')).toEqual([{ name: 'Natural' }])
 })
+
+test('the library survives a relaunch', async ({ app, page }) => {
+  await app.launch({ seedsSampleLibrary: true })
+
+  await app.reload()
+
+  await expect(page.getByText('Sourdough reel, take 3')).toBeVisible()
+})

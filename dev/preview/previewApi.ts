@@ -2,6 +2,8 @@ import type { FakeServices } from '@dev/fakes/createFakeServices'
 import { FAKE_CONTROL_OPTIONS, type FakeControlValues } from '@dev/fakes/fakeControls'
 import type { Services } from '@/services/services'
 import type { SharedFile } from '@/services/userInterface'
+import type { PreviewAudioCapture } from './audio/createPreviewAudioCapture'
+import type { PreviewAudioOutput } from './audio/createPreviewAudioOutput'
 
 /** The values of each system setting of the simulated phone. The first one is the default. */
 export const DEVICE_CONTROL_OPTIONS = {
@@ -35,7 +37,11 @@ export function getAppPagePath(options: LaunchOptions = {}): string {
 
 /** What the app page offers to the panel and to the end-to-end tests, as `window.preview`. */
 export interface PreviewApi {
-  services: Services & Pick<FakeServices, 'systemRequests'>
+  services: Services &
+    Pick<FakeServices, 'systemRequests'> & {
+      audioCapture: PreviewAudioCapture
+      audioOutput: PreviewAudioOutput
+    }
   getControls(): ControlValues
   setControls(values: Partial<ControlValues>): void
   openLink(url: string): void

@@ -23,8 +23,8 @@ export function createPreviewApi(
 
   const services: PreviewApi['services'] = {
     ...fakes,
-    audioCapture: createPreviewAudioCapture(environment, fakes),
-    audioOutput: createPreviewAudioOutput(environment, fakes),
+    audioCapture: createPreviewAudioCapture(environment),
+    audioOutput: createPreviewAudioOutput(environment),
     appLifecycle: {
       subscribeToForeground: (listener) =>
         controls.subscribe(({ appState }, previousValues) => {

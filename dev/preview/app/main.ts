@@ -1,5 +1,6 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb'
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url'
+import { showSplash } from './splash'
 
 async function loadApp(): Promise<void> {
   const fontLoads = [...document.fonts].map((font) => font.load())
@@ -9,4 +10,7 @@ async function loadApp(): Promise<void> {
   await startApp()
 }
 
-void loadApp()
+loadApp().catch((error: unknown) => {
+  console.error(error)
+  showSplash(`The preview could not start. ${String(error)}`)
+})

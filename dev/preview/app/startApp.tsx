@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client'
 import { seedSampleLibrary } from '@dev/fakes/sampleLibrary'
+import speechSampleUrl from '@dev/samples/speech.wav?url'
 import { applyLocale } from '@/i18n'
 import { LAUNCH_PARAMETER, type LaunchOptions, PREVIEW_CHANGE_EVENT } from '../previewApi'
 import { connectToHost } from '../rpc/connectToHost'
@@ -32,7 +33,10 @@ export async function startApp(): Promise<void> {
   const controls = createControls(options.controls)
   const preview = createPreviewApi(await connectToHost(socket), controls, options.link ?? null)
   const { services } = preview
-  if (options.seedsSampleLibrary) await seedSampleLibrary(services)
+  if (options.seedsSampleLibrary) {
+    const response = await fetch(speechSampleUrl)
+    await seedSampleLibrary(services, new Uint8Array(await response.arrayBuffer()))
+  }
 
   controls.subscribe(({ language }, previousValues) => {
     if (language !== previousValues.language) void applyLocale(services.locale)
