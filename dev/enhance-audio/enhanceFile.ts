@@ -7,6 +7,7 @@ import { startHeadlessApp, type HeadlessApp } from '@dev/host/startHeadlessApp'
 import { grantPro } from '@dev/testing/grantPro'
 import { readSpeechSpectrum } from '@/features/enhancement/derivedAudio'
 import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
+import { describeError } from '@/features/errors/userFacingError'
 import {
   OUTPUT_PROFILES,
   type OutputProfile,
@@ -33,12 +34,19 @@ export interface EnhanceOptions {
 /** Writes the render as it is: mono 48 kHz, at its own level. */
 const RENDER_OUTPUT_PROFILE: OutputProfile = { ...OUTPUT_PROFILES.podcast, targetLufs: null }
 
+/** Names `path` in a refusal, because the engine sees only the app's copy of the file. */
+async function importPath(app: HeadlessApp, path: string, task: TaskOptions): Promise<string> {
+  return importFile(app, describeHostFile(resolve(path)), task).catch((error: unknown) => {
+    throw new Error(`${path}: ${describeError(error)}`, { cause: error })
+  })
+}
+
 async function measureReference(
   app: HeadlessApp,
   path: string,
   task: TaskOptions
 ): Promise<number[]> {
-  const recordingId = await importFile(app, describeHostFile(resolve(path)), task)
+  const recordingId = await importPath(app, path, task)
   const spectrum = await runWithLease(acquireSourceAudio(app, recordingId, task), (source) =>
     readSpeechSpectrum(app, source, task)
   )
@@ -75,7 +83,6 @@ export async function enhanceFile(
     throw new Error(`output (${outputPath}) must end in .wav or .m4a`)
   if (resolve(inputPath) === resolve(outputPath))
     throw new Error(`output (${outputPath}) is the input`)
-  const inputFile = describeHostFile(resolve(inputPath))
   await buildAddon()
 
   const rootDirectory = mkdtempSync(join(tmpdir(), 'tonewell-enhance-'))
@@ -87,7 +94,7 @@ export async function enhanceFile(
     await grantPro(app)
     const settings = await buildSettings(app, options, { signal })
     await saveProfile(app, NATURAL_PROFILE_ID, { name: options.preset, settings })
-    const recordingId = await importFile(app, inputFile, { signal })
+    const recordingId = await importPath(app, inputPath, { signal })
     const outputProfile = options.outputProfile
       ? OUTPUT_PROFILES[options.outputProfile]
       : RENDER_OUTPUT_PROFILE

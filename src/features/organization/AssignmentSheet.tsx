@@ -36,7 +36,7 @@ export function AssignmentSheet({
   const { data: assignedIds = [] } = useDatabaseQuery({
     queryKey: ['sharedCollections', recordingIds],
     tables: ['recordings', 'recording_tags', 'collections'],
-    queryFn: () => listSharedCollectionIds(database, recordingIds),
+    queryFn: (core) => listSharedCollectionIds(core.database, recordingIds),
     enabled: kind !== null,
   })
 

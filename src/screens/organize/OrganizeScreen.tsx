@@ -23,7 +23,7 @@ export function OrganizeScreen({ navigation }: ScreenProps<'Organize'>): ReactEl
   const { data: recordingCounts } = useDatabaseQuery({
     queryKey: ['collectionCounts'],
     tables: ['recordings', 'recording_tags'],
-    queryFn: () => countRecordingsByCollection(database),
+    queryFn: (core) => countRecordingsByCollection(core.database),
   })
 
   async function confirmDeletion({ id, name }: Collection): Promise<void> {
