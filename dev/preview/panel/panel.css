@@ -28,6 +28,7 @@ main {
   overflow: hidden;
   border: 10px solid #0b0d12;
   border-radius: 56px;
+  background: #0b0d12;
   box-shadow:
     0 0 0 2px #4b5263,
     0 24px 60px rgb(15 23 42 / 30%);
