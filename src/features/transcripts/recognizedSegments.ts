@@ -12,6 +12,11 @@ function estimateEndMs({ text, startMs }: RecognizedToken): number {
   return startMs + 250 + 70 * text.length
 }
 
+/** An Android recogniser that ignores the request for word timing gives every token the time 0. */
+function hasIdenticalTimes(tokens: RecognizedToken[]): boolean {
+  return tokens.length > 1 && tokens[0]?.startMs === tokens.at(-1)?.startMs
+}
+
 function buildPhraseWords(phrase: RecognizedPhrase, estimatedRange: TimeRange): TranscriptWord[] {
   const timedWords = phrase.tokens.flatMap((token, index) => {
     const nextStartMs = phrase.tokens[index + 1]?.startMs ?? Infinity
@@ -19,7 +24,7 @@ function buildPhraseWords(phrase: RecognizedPhrase, estimatedRange: TimeRange): 
     return interpolateWords(splitWords(token.text), { startMs: token.startMs, endMs })
   })
   const texts = splitWords(phrase.text)
-  return timedWords.length > 0
+  return timedWords.length > 0 && !hasIdenticalTimes(phrase.tokens)
     ? alignWords(texts, timedWords)
     : interpolateWords(texts, estimatedRange)
 }
