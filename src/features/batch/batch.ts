@@ -18,7 +18,6 @@ const itemStatusSchema = z.enum(['waiting', 'rendering', 'done', 'failed', 'canc
 const batchItemSchema = z.object({
   recordingId: z.string(),
   title: z.string(),
-  durationMs: z.number(),
   profileName: z.string().nullable(),
   presetId: z.string().nullable(),
   status: itemStatusSchema,
@@ -37,7 +36,7 @@ export interface Batch {
 
 /** The renders are ordinary jobs, so a batch resumes after a restart as they do. */
 const BATCH_ITEMS = `
-  SELECT recordings.id AS recordingId, title, edited_duration_ms AS durationMs,
+  SELECT recordings.id AS recordingId, title,
     recordings.created_at AS createdAt, recordings.profile_id AS profileId,
     enhance_error_code AS errorCode,
     CASE

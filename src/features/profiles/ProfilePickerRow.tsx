@@ -12,11 +12,11 @@ import {
   useActionAfterDismissal,
 } from '@/components'
 import { useProGate } from '@/features/billing/useProGate'
-import { getPresetDescription } from '@/features/presets/presets'
 import type { Recording } from '@/features/recordings/recording'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { createThemedStyles, radii, spacing } from '@/theme'
 import { assignProfile } from './assignProfile'
+import { buildProfileOption } from './profileOptions'
 import { ProfileTile } from './ProfileTile'
 import { useProfileOrDefault, useProfiles } from './useProfiles'
 
@@ -70,12 +70,7 @@ export function ProfilePickerRow({ recording }: ProfilePickerRowProps): ReactEle
         isVisible={isSheetVisible}
         onClose={closeSheet}
         onDismissed={handleDismissed}
-        options={profiles.map(({ id, name, settings }) => ({
-          value: id,
-          label: name,
-          description: getPresetDescription(settings.presetId),
-          leading: <ProfileTile presetId={settings.presetId} size={36} />,
-        }))}
+        options={profiles.map(buildProfileOption)}
         value={profile.id}
         onSelect={selectProfile}
         footer={

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
 import { listProfiles, readProfileOrDefault, type VoiceProfile } from './profile'
 import { listProfileSummaries, type ProfileSummary } from './profileSummaries'
+import { listReferenceCandidates, type ReferenceCandidate } from './referenceSpectrum'
 
 export function useProfiles(): UseQueryResult<VoiceProfile[]> {
   return useDatabaseQuery({
@@ -30,5 +31,14 @@ export function useProfileSummaries(): UseQueryResult<ProfileSummary[]> {
     queryKey: ['profileSummaries'],
     tables: ['profiles', 'recordings', 'entitlement'],
     queryFn: ({ database }) => listProfileSummaries(database),
+  })
+}
+
+export function useReferenceCandidates(limit: number): UseQueryResult<ReferenceCandidate[]> {
+  return useDatabaseQuery({
+    queryKey: ['referenceCandidates', limit],
+    tables: ['recordings'],
+    queryFn: ({ database }) => listReferenceCandidates(database, limit),
+    keepsPreviousResult: true,
   })
 }

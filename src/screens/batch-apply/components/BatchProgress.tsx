@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button, EmptyState, ErrorState, FloatingCard, Screen, SkeletonRows } from '@/components'
+import { cancelBatch, dismissBatch, retryBatchFailures } from '@/features/batch/batch'
+import { useBatch, useBatchItems } from '@/features/batch/useBatch'
+import { useProGate } from '@/features/billing/useProGate'
+import { describeError } from '@/features/errors/userFacingError'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { SCREEN_MARGIN, spacing } from '@/theme'
+import { BatchItemRow } from './BatchItemRow'
+import { BatchSummary } from './BatchSummary'
+
+const PAGE_SIZE = 50
+
+interface BatchProgressProps {
+  header: ReactElement
+  onClose: () => void
+}
+
+export function BatchProgress({ header, onClose }: BatchProgressProps): ReactElement {
+  const { t } = useTranslation(['batch', 'common'])
+  const runtime = useRuntime()
+  const { runAction } = useProGate()
+  const [limit, setLimit] = useState(PAGE_SIZE)
+  const { data: batch, error, isFetching, refetch } = useBatch()
+  const { data: items } = useBatchItems(limit)
+
+  function renderPlaceholder(): ReactElement {
+    if (error) return <ErrorState message={describeError(error)} onRetry={refetch} />
+    if (isFetching) return <SkeletonRows />
+    return <EmptyState icon="layers" title={t('emptyTitle')} message={t('emptyMessage')} />
+  }
+
+  if (!batch) {
+    return (
+      <Screen isScrollable header={header}>
+        {renderPlaceholder()}
+      </Screen>
+    )
+  }
+
+  function closeBatch(): Promise<void> {
+    onClose()
+    return dismissBatch(runtime)
+  }
+
+  const canRetry = !batch.isRunning && batch.failedCount > 0
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <FloatingCard direction="column">
+          {canRetry && (
+            <Button
+              label={t('retry', { count: batch.failedCount })}
+              icon="rotate-cw"
+              onPress={() => runAction(() => retryBatchFailures(runtime))}
+            />
+          )}
+          {batch.isRunning ? (
+            <Button
+              label={t('cancel')}
+              variant="neutral"
+              onPress={() => runAction(() => cancelBatch(runtime))}
+            />
+          ) : (
+            <Button
+              label={t('common:done')}
+              variant={canRetry ? 'neutral' : 'primary'}
+              onPress={() => runAction(closeBatch)}
+            />
+          )}
+        </FloatingCard>
+      }
+    >
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.recordingId}
+        contentContainerStyle={styles.list}
+        onEndReached={() => items?.length === limit && setLimit(limit + PAGE_SIZE)}
+        ListHeaderComponent={<BatchSummary batch={batch} />}
+        renderItem={({ item }) => <BatchItemRow item={item} />}
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
+})
