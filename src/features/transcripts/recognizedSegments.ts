@@ -5,7 +5,7 @@ import { alignWords } from './alignWords'
 import type { RecognitionChunk } from './recognitionChunks'
 import { groupIntoSentences } from './sentences'
 import { buildSegment, type TranscriptSegment } from './transcript'
-import { interpolateWords, splitWords, type TranscriptWord } from './words'
+import { hasSpokenText, interpolateWords, splitWords, type TranscriptWord } from './words'
 
 /** A generous estimate of how long a word lasts, for a recogniser that reports no end times. */
 function estimateEndMs({ text, startMs }: RecognizedToken): number {
@@ -42,7 +42,7 @@ export function buildRecognizedSegments(
   recognizedPhrases: RecognizedPhrase[],
   chunk: RecognitionChunk
 ): TranscriptSegment[] {
-  const phrases = recognizedPhrases.filter((phrase) => /[\p{L}\p{N}]/u.test(phrase.text))
+  const phrases = recognizedPhrases.filter((phrase) => hasSpokenText(phrase.text))
   const estimatedRanges = interpolateWords(
     phrases.map((phrase) => phrase.text),
     chunk.speechRange

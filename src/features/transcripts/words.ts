@@ -11,8 +11,12 @@ const UNSPACED_RANGES =
   '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3001-\\u30ff\\u3400-\\u9fff\\uff00-\\uffef\\u{20000}-\\u{3ffff}'
 const UNSPACED_PATTERN = new RegExp(`[${UNSPACED_RANGES}]`, 'u')
 const PIECE_PATTERN = new RegExp(`[${UNSPACED_RANGES}]|[^ ${UNSPACED_RANGES}]+`, 'gu')
-const LETTER_PATTERN = /[\p{L}\p{N}]/u
 const OPENING_PUNCTUATION_PATTERN = /^[([«“‘¿¡「『（]+$/
+
+/** False for punctuation and symbols alone. */
+export function hasSpokenText(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text)
+}
 
 /** Returns the text that stands between two consecutive words: a space, or nothing. */
 export function getWordSeparator(previousText: string, nextText: string): string {
@@ -33,7 +37,7 @@ function findWordOffsets(text: string): number[] {
   const offsets = [0]
   let hasLetter = false
   for (const { 0: piece, index } of text.matchAll(PIECE_PATTERN)) {
-    const isSpoken = LETTER_PATTERN.test(piece)
+    const isSpoken = hasSpokenText(piece)
     if (hasLetter && (isSpoken || OPENING_PUNCTUATION_PATTERN.test(piece))) {
       offsets.push(index)
       hasLetter = false
