@@ -61,7 +61,7 @@ test('search', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('Find any moment')).toBeVisible()
   await captureScreen('search-hint')
   await searchFor(page, 'let it rest')
-  await expect(page.getByText('4 moments in 3 recordings')).toBeVisible()
+  await expect(page.getByText('5 moments in 4 recordings')).toBeVisible()
   await captureScreen('search-results')
   await searchFor(page, 'beekeeper')
   await expect(page.getByText('Check the spelling')).toBeVisible()

@@ -1,15 +1,15 @@
 import { i18n } from '@/i18n'
-import { formatSpokenDuration } from '@/i18n/format'
+import { formatDuration } from '@/i18n/format'
 import type { LibraryItem } from './libraryItems'
 
-/** Returns what a screen reader says for a recording's row. */
+/** Returns what a screen reader says for a recording's row: its visible text, then its icons. */
 export function describeItem(item: LibraryItem, detailText: string): string {
   return [
     item.title,
-    detailText,
-    formatSpokenDuration(item.durationMs),
-    item.isFavorite && i18n.t('library:favorite'),
     item.isSynthesized && i18n.t('library:synthesized'),
+    detailText,
+    formatDuration(item.durationMs),
+    item.isFavorite && i18n.t('library:favorite'),
     item.syncState === 'error' && i18n.t('library:notSynced'),
   ]
     .filter(Boolean)

@@ -46,7 +46,7 @@ export function SearchResultRow({ result, searchText, nowMs }: SearchResultRowPr
   }
 
   return (
-    <View>
+    <View style={styles.result}>
       <AppPressable
         aria-label={describeItem(item, detailText)}
         onPress={() => openRecording(moments[0]?.sourceTimeMs)}
@@ -71,6 +71,7 @@ export function SearchResultRow({ result, searchText, nowMs }: SearchResultRowPr
 }
 
 const styles = StyleSheet.create({
+  result: { paddingBottom: spacing.xs },
   rowAboveMoments: { minHeight: 56, paddingBottom: 2 },
   moreButton: { alignSelf: 'flex-start', marginLeft: ITEM_TEXT_INSET - spacing.md },
 })

@@ -77,11 +77,7 @@ export function SearchResults({
 
   if (isBlank || error || !items?.length) {
     return (
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.placeholder}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
         {renderPlaceholder()}
       </ScrollView>
     )

@@ -1,0 +1,157 @@
+import { execFileSync } from 'node:child_process'
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { describe, expect, it } from 'vitest'
+import { encodeWav, encodeWavHeader, generateSyllables } from '@dev/fakes/generatedAudio'
+import { describeHostFile } from '@dev/host/ScriptedUser'
+import type { HeadlessApp } from '@dev/host/startHeadlessApp'
+import { createTestApp, createTestDirectory } from '@dev/testing/createTestApp'
+import { listCacheFiles, listOriginalFiles } from '@dev/testing/storedFiles'
+import { describeError } from '@/features/errors/userFacingError'
+import { resolveDataPath } from '@/features/files/originalFiles'
+import { MAX_FILE_SIZE_BYTES } from '@/features/recordings/limits'
+import { readRecording } from '@/features/recordings/recording'
+import { importFile } from './importFile'
+
+const TONE = ['-f', 'lavfi', '-i', 'sine=d=1']
+const VIDEO = ['-f', 'lavfi', '-i', 'color=s=16x16:d=1']
+const UNSUPPORTED_MESSAGE = "This file type can't be opened."
+
+function writeInput(name: string, content: string | Uint8Array) {
+  const path = join(createTestDirectory(), name)
+  writeFileSync(path, content)
+  return path
+}
+
+function encodeInput(name: string, ffmpegArguments: string[]) {
+  const path = join(createTestDirectory(), name)
+  execFileSync('ffmpeg', ['-v', 'error', ...ffmpegArguments, `file:${path}`])
+  return path
+}
+
+async function importPath(app: HeadlessApp, path: string) {
+  const recordingId = await importFile(app, describeHostFile(path))
+  await app.jobQueue.waitUntilIdle()
+  return readRecording(app.database, recordingId)
+}
+
+/** Returns the message that the user sees, and checks that nothing was stored. */
+async function readRefusal(app: HeadlessApp, path: string) {
+  const message = await importPath(app, path).catch(describeError)
+  expect(await app.database.executeQuery('SELECT id FROM recordings')).toEqual([])
+  expect([...listOriginalFiles(app), ...listCacheFiles(app)]).toEqual([])
+  return message
+}
+
+describe('importFile', () => {
+  it('keeps the bytes of the file as the original', async () => {
+    const app = await createTestApp()
+    const path = encodeInput('take.flac', TONE)
+
+    const { originalPath } = await importPath(app, path)
+
+    expect(
+      readFileSync(resolveDataPath(app.fileSystem, originalPath)).equals(readFileSync(path))
+    ).toBe(true)
+  })
+
+  it('enhances the audio track of a video', async () => {
+    const recording = await importPath(
+      await createTestApp(),
+      encodeInput('clip.mp4', [...VIDEO, ...TONE])
+    )
+
+    expect(recording).toMatchObject({ codec: 'aac', enhanceState: 'ready' })
+  })
+
+  it.each([
+    ['take.mp3', 'take'],
+    ['TAKE.FLAC', 'TAKE'],
+    ['take', 'take'],
+    ['-e\u0301te\u0301 100% d.flac', '-été 100% d'],
+  ])('reads the FLAC content of %s, and titles it %s', async (name, title) => {
+    const recording = await importPath(
+      await createTestApp(),
+      encodeInput(name, [...TONE, '-f', 'flac'])
+    )
+
+    expect(recording).toMatchObject({ title, codec: 'flac', durationMs: 1000 })
+  })
+
+  it('imports a file once for one recording id', async () => {
+    const app = await createTestApp()
+    const file = { ...describeHostFile(encodeInput('take.flac', TONE)), recordingId: 'shared' }
+
+    await importFile(app, file)
+    await importFile(app, file)
+
+    expect(listOriginalFiles(app)).toHaveLength(1)
+  })
+
+  it.each([
+    ['an empty file', () => writeInput('empty.wav', '')],
+    ['a text file', () => writeInput('notes.mp3', 'Not audio')],
+    ['a WAV without samples', () => writeInput('header.wav', encodeWavHeader(0))],
+    ['a video without audio', () => encodeInput('silent.mp4', VIDEO)],
+  ])('refuses %s', async (_name, createInput) => {
+    expect(await readRefusal(await createTestApp(), createInput())).toBe(UNSUPPORTED_MESSAGE)
+  })
+
+  it.each([8000, 192_000])('accepts a sample rate of %d Hz', async (sampleRate) => {
+    const path = encodeInput('take.wav', [...TONE, '-ar', `${sampleRate}`])
+
+    expect(await importPath(await createTestApp(), path)).toMatchObject({
+      sampleRate,
+      durationMs: 1000,
+    })
+  })
+
+  it.each([7999, 192_001])('refuses a sample rate of %d Hz', async (sampleRate) => {
+    const path = encodeInput('take.wav', [...TONE, '-ar', `${sampleRate}`])
+
+    expect(await readRefusal(await createTestApp(), path)).toContain('8 to 192 kHz')
+  })
+
+  it('refuses a file over 4 GiB before copying it', async () => {
+    const path = writeInput('large.wav', encodeWavHeader(0))
+    truncateSync(path, MAX_FILE_SIZE_BYTES + 1)
+
+    expect(await readRefusal(await createTestApp(), path)).toContain('larger than 4 GB')
+  })
+
+  it('refuses a file that does not fit on the disk', async () => {
+    const app = await createTestApp({ controls: { freeSpace: 'critical' } })
+
+    expect(await readRefusal(app, encodeInput('take.flac', TONE))).toContain('enough free space')
+  })
+})
+
+describe('the import queue', () => {
+  it('imports the other files when one is refused, and lists the refusal', async () => {
+    const app = await createTestApp()
+    const wav = encodeWav(generateSyllables(500))
+    const paths = [
+      writeInput('first.wav', wav),
+      writeInput('notes.txt', 'Notes'),
+      writeInput('last.wav', wav),
+    ]
+
+    const recordingIds = await app.importQueue.importFiles(paths.map(describeHostFile))
+
+    expect(recordingIds).toEqual([expect.any(String), null, expect.any(String)])
+    expect(app.importQueue.items.getState()).toMatchObject([
+      { name: 'notes.txt', errorMessage: UNSUPPORTED_MESSAGE },
+    ])
+  })
+
+  it('stores nothing for an import that is cancelled midway', async () => {
+    const app = await createTestApp()
+    app.importQueue.items.subscribe(([item]) => {
+      if (item?.progressFraction) app.importQueue.removeItem(item.id)
+    })
+
+    await app.importQueue.importFiles([describeHostFile(encodeInput('take.flac', TONE))])
+
+    expect([...listOriginalFiles(app), ...listCacheFiles(app)]).toEqual([])
+  })
+})
