@@ -1,11 +1,12 @@
-import type {
-  AudioCapture,
-  AudioInput,
-  AudioInputs,
-  CaptureEvent,
-  CaptureNotification,
-  CaptureRequest,
-  CaptureSession,
+import {
+  CAPTURE_BLOCK_MS,
+  type AudioCapture,
+  type AudioInput,
+  type AudioInputs,
+  type CaptureEvent,
+  type CaptureNotification,
+  type CaptureRequest,
+  type CaptureSession,
 } from '@/services/audioCapture'
 import { convertMsToFrames } from '@/services/pcm'
 import { ServiceError } from '@/services/serviceError'
@@ -13,7 +14,7 @@ import type { Unsubscribe } from '@/services/task'
 import type { FakeEnvironment } from './fakeEnvironment'
 import { encodePcm24, encodeWavHeader, generateSyllables } from './generatedAudio'
 
-const BLOCK_FRAME_COUNT = convertMsToFrames(50)
+const BLOCK_FRAME_COUNT = convertMsToFrames(CAPTURE_BLOCK_MS)
 const CLIPPING_GAIN = 30
 
 export const BUILT_IN_INPUT: AudioInput = { id: 'built-in', name: 'Microphone', kind: 'built-in' }

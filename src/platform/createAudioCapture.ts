@@ -8,12 +8,13 @@ import {
   FilePreset,
   RecordingNotificationManager,
 } from 'react-native-audio-api'
-import type {
-  AudioCapture,
-  AudioInput,
-  CaptureNotification,
-  CaptureRequest,
-  CaptureSession,
+import {
+  CAPTURE_BLOCK_MS,
+  type AudioCapture,
+  type AudioInput,
+  type CaptureNotification,
+  type CaptureRequest,
+  type CaptureSession,
 } from '@/services/audioCapture'
 import { convertMsToFrames, SAMPLE_RATE } from '@/services/pcm'
 import type { Unsubscribe } from '@/services/task'
@@ -45,7 +46,7 @@ async function startRecorder(recorder: AudioRecorder, request: CaptureRequest): 
   const blockFormat = {
     sampleRate: SAMPLE_RATE,
     channelCount: 1,
-    bufferLength: convertMsToFrames(50),
+    bufferLength: convertMsToFrames(CAPTURE_BLOCK_MS),
   }
   recorder.onError(() => request.onEvent('failed'))
   throwIfFailed(

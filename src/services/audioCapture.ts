@@ -1,5 +1,7 @@
 import type { Unsubscribe } from './task'
 
+export const CAPTURE_BLOCK_MS = 50
+
 export interface AudioInput {
   id: string
   /** The name that the system gives the device. */
@@ -30,7 +32,7 @@ export interface CaptureRequest {
    * It needs `repairWav` if the process dies. Null writes no file.
    */
   outputPath: string | null
-  /** Receives every mono 48 kHz sample, in blocks of about 50 ms, also in the background. */
+  /** Receives every mono 48 kHz sample, in blocks of `CAPTURE_BLOCK_MS`, also in the background. */
   onSamples(samples: Float32Array): void
   onEvent(event: CaptureEvent): void
 }

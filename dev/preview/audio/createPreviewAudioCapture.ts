@@ -1,10 +1,9 @@
 import { BUILT_IN_INPUT, FakeAudioCapture, USB_INPUT } from '@dev/fakes/FakeAudioCapture'
 import type { FakeEnvironment } from '@dev/fakes/fakeEnvironment'
-import type { CaptureRequest, CaptureSession } from '@/services/audioCapture'
+import { CAPTURE_BLOCK_MS, type CaptureRequest, type CaptureSession } from '@/services/audioCapture'
 import { convertMsToFrames, SAMPLE_RATE } from '@/services/pcm'
 import { openComputerMicrophone } from './openComputerMicrophone'
 
-const BLOCK_MS = 50
 const SPEECH_URL = new URL('../../samples/speech.wav', import.meta.url)
 
 async function loadSpeechSample(): Promise<Float32Array> {
@@ -31,10 +30,14 @@ export class PreviewAudioCapture extends FakeAudioCapture {
     let deliveredUntilMs = performance.now()
     const timer = setInterval(() => {
       // Counting the elapsed time makes up for a late or throttled timer.
-      for (; deliveredUntilMs + BLOCK_MS <= performance.now(); deliveredUntilMs += BLOCK_MS) {
+      for (
+        ;
+        deliveredUntilMs + CAPTURE_BLOCK_MS <= performance.now();
+        deliveredUntilMs += CAPTURE_BLOCK_MS
+      ) {
         if (this.isRealTime) this.deliverBlock()
       }
-    }, BLOCK_MS / 2)
+    }, CAPTURE_BLOCK_MS / 2)
 
     return {
       ...session,
@@ -61,13 +64,14 @@ export class PreviewAudioCapture extends FakeAudioCapture {
   private deliverBlock(): void {
     if (this.getCurrentInputId() !== BUILT_IN_INPUT.id) {
       this.closeMicrophone()
-      return void this.pushSpeech(BLOCK_MS)
+      return void this.pushSpeech(CAPTURE_BLOCK_MS)
     }
     this.microphone ??= openComputerMicrophone((samples) => {
       this.hasMicrophone = true
       void this.pushSamples(samples)
     }).catch(() => null)
-    if (!this.hasMicrophone) void this.pushSamples(new Float32Array(convertMsToFrames(BLOCK_MS)))
+    if (!this.hasMicrophone)
+      void this.pushSamples(new Float32Array(convertMsToFrames(CAPTURE_BLOCK_MS)))
   }
 
   private closeMicrophone(): void {

@@ -1,8 +1,9 @@
+import { CAPTURE_BLOCK_MS } from '@/services/audioCapture'
 import { convertMsToFrames } from '@/services/pcm'
 
 const PROCESSOR_SOURCE = `
   registerProcessor('sample-tap', class extends AudioWorkletProcessor {
-    block = new Float32Array(${convertMsToFrames(50)})
+    block = new Float32Array(${convertMsToFrames(CAPTURE_BLOCK_MS)})
     frameCount = 0
 
     process([[samples = new Float32Array(128)]]) {
@@ -17,7 +18,7 @@ const PROCESSOR_SOURCE = `
   })`
 const PROCESSOR_URL = URL.createObjectURL(new Blob([PROCESSOR_SOURCE], { type: 'text/javascript' }))
 
-/** Returns a node that passes its input, mixed to mono, to `onSamples` in blocks of 50 ms. */
+/** Returns a node that passes its input, mixed to mono, to `onSamples` in capture blocks. */
 export async function createSampleTap(
   context: AudioContext,
   onSamples: (samples: Float32Array) => void

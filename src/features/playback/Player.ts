@@ -27,7 +27,7 @@ export interface PlayerState {
   /** The side that the user chose. The original is audible while `hasEnhanced` is false. */
   side: PlayerSide
   speed: number
-  /** Why playback stopped, for `describeError`. Playing again clears it. */
+  /** Why playback stopped, for `describeError`. Playing again or a new source clears it. */
   error: unknown
 }
 
@@ -60,6 +60,7 @@ export class Player {
     const durationMs = source?.durationMs ?? this.state.getState().durationMs
     this.source = source
     this.state.setState({
+      error: null,
       hasSource: source !== null,
       hasEnhanced: Boolean(source?.enhanced),
       durationMs,
@@ -192,7 +193,9 @@ export class Player {
       onProgress: () => this.state.setState({ positionMs: this.getPositionMs() }),
       onEnded: () => this.pauseAt(endMs),
       onUnderrun: (playedMs) => this.playRange({ startMs: playedMs, endMs: this.rangeEndMs }),
-      onError: (error) => this.pauseAt(this.getPositionMs(), error),
+      onError: (error) => {
+        if (isCurrent()) this.pauseAt(this.getPositionMs(), error)
+      },
     })
     try {
       await stream.enqueueNextBlocks()

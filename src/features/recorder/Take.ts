@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla'
 import { resolveDataPath } from '@/features/files/originalFiles'
+import { MIN_MARKER_INTERVAL_MS } from '@/features/playback/timelineMarkers'
 import { MAX_DURATION_MS } from '@/features/recordings/limits'
 import type { AppCore } from '@/features/runtime/appCore'
 import { i18n } from '@/i18n'
@@ -17,8 +18,6 @@ const KEPT_PEAK_COUNT = 160
 const STORAGE_CHECK_INTERVAL_MS = 5000
 /** Audio keeps arriving while the microphone closes, and must still fit the limit. */
 const STOP_DURATION_MS = MAX_DURATION_MS - 2000
-/** A double tap, or a repeated system event, adds one marker. */
-const MIN_MARKER_INTERVAL_MS = 300
 
 interface TakeListener {
   onEvent(event: CaptureEvent): void

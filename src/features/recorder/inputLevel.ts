@@ -15,16 +15,12 @@ const CLIPPING_BLOCK_COUNT = 40
 const SILENCE_DB = -85
 const SPEECH_DB = -45
 const GOOD_DB = -30
-export const CLIPPING_DB = -0.1
-
-export function convertToDecibels(peak: number): number {
-  'worklet'
-  return 20 * Math.log10(peak)
-}
+const CLIPPING_DB = -0.1
 
 /** Returns the loudest of the last `blockCount` peaks, in dBFS. */
 export function findLoudestDb(peaks: number[], blockCount: number): number {
-  return convertToDecibels(Math.max(0, ...peaks.slice(-blockCount)))
+  'worklet'
+  return 20 * Math.log10(Math.max(0, ...peaks.slice(-blockCount)))
 }
 
 /** Rates the input from the peaks of its latest blocks, oldest first. */
