@@ -1,10 +1,6 @@
-import { createTemporaryDirectory } from '@/features/files/temporaryFiles'
-import { readRecording } from '@/features/recordings/recording'
 import type { AppCore } from '@/features/runtime/appCore'
-import { addProgressListener, type TaskOptions } from '@/services/task'
-import { buildFileName } from './fileNames'
-import { OUTPUT_PROFILES } from './outputProfiles'
-import { writeEnhancedFile } from './writeEnhancedFile'
+import type { TaskOptions } from '@/services/task'
+import { exportRecording } from './exportRecording'
 
 /** Exports M4A in the last output profile used, and opens the share sheet with it. */
 export async function shareRecording(
@@ -12,15 +8,10 @@ export async function shareRecording(
   recordingId: string,
   options: TaskOptions = {}
 ): Promise<void> {
-  const { title } = await readRecording(core.database, recordingId)
-  const outputProfile = OUTPUT_PROFILES[core.settings.state.getState().outputProfileId]
-  const outputPath = `${await createTemporaryDirectory(core.fileSystem)}/${buildFileName(title, 'm4a')}`
-  await core.backgroundWork.runInBackground('processing', (reportProgress) =>
-    writeEnhancedFile(
-      core,
-      { recordingId, format: 'm4a', outputProfile, outputPath },
-      addProgressListener(options, reportProgress)
-    )
+  const { files } = await exportRecording(
+    core,
+    { recordingId, source: 'enhanced', audioFormat: 'm4a', textFormats: [] },
+    options
   )
-  await core.shareSheet.shareFiles([{ path: outputPath, mimeType: 'audio/mp4' }])
+  await core.shareSheet.shareFiles(files)
 }

@@ -20,3 +20,19 @@ export function subtractRanges(durationMs: number, removedRanges: TimeRange[]): 
   if (startMs < durationMs) remainingRanges.push({ startMs, endMs: durationMs })
   return remainingRanges
 }
+
+/** Joins the ranges that overlap or touch, and drops empty ones. `ranges` must be sorted by `startMs`. */
+export function mergeRanges(ranges: TimeRange[]): TimeRange[] {
+  const mergedRanges: TimeRange[] = []
+  for (const { startMs, endMs } of ranges) {
+    if (startMs >= endMs) continue
+    const lastRange = mergedRanges.at(-1)
+    if (lastRange && startMs <= lastRange.endMs) lastRange.endMs = Math.max(lastRange.endMs, endMs)
+    else mergedRanges.push({ startMs, endMs })
+  }
+  return mergedRanges
+}
+
+export function getRangeDurationMs({ startMs, endMs }: TimeRange): number {
+  return endMs - startMs
+}
