@@ -74,7 +74,8 @@ function findShiftDb(shapeDb: number[], voiceWeights: number[]): number {
 
 /** A short take is corrected only as far as its difference exceeds what its words explain. */
 function computeConfidence(speechDurationMs: number, rmsDifferenceDb: number): number {
-  const position = Math.min(1, speechDurationMs / RELIABLE_SPEECH_MS)
+  // An S-curve: 0.17 at 5 s, 0.41 at 10 s and 0.83 at 20 s.
+  const position = Math.min(1, speechDurationMs / RELIABLE_SPEECH_MS) ** 0.75
   const durationConfidence = position * position * (3 - 2 * position)
   const unexplainedShare = Math.max(0, 1 - (PASSAGE_VARIATION_DB / rmsDifferenceDb) ** 2)
   return (
