@@ -15,7 +15,7 @@ export const SKIP_MS = 15_000
 /** Lets both tracks start on the same frame. */
 const START_DELAY_MS = 20
 /** The time to read the first blocks of a stream that takes over from a playing one. */
-const HANDOVER_DELAY_MS = 100
+const HANDOVER_DELAY_MS = { file: 100, memory: 35 }
 
 export interface PlayerState {
   hasSource: boolean
@@ -147,6 +147,11 @@ export class Player {
     else this.pause()
   }
 
+  private handleEnd(endMs: number): void {
+    if (this.source?.isLooping && endMs >= 1) this.playRange({ startMs: 0, endMs: Infinity })
+    else this.pauseAt(endMs)
+  }
+
   private stopStream(): void {
     this.requestNumber += 1
     this.audibleStream?.stop(this.output.getTimeMs())
@@ -180,10 +185,11 @@ export class Player {
     await this.output.activate()
     if (!isCurrent()) return
     const { positionMs, side, speed } = this.state.getState()
-    const handoverTimeMs = this.output.getTimeMs() + (this.audibleStream ? HANDOVER_DELAY_MS : 0)
+    const delayMs = HANDOVER_DELAY_MS[source.isInMemory ? 'memory' : 'file']
+    const handoverTimeMs = this.output.getTimeMs() + (this.audibleStream ? delayMs : 0)
     const startMs = this.audibleStream?.getPositionMs(handoverTimeMs) ?? positionMs
     const endMs = Math.min(this.rangeEndMs, source.durationMs)
-    if (endMs - startMs < 1) return this.pauseAt(endMs)
+    if (endMs - startMs < 1) return this.handleEnd(endMs)
 
     const stream = new SourceStream(this.output, {
       source,
@@ -191,7 +197,7 @@ export class Player {
       side,
       speed,
       onProgress: () => this.state.setState({ positionMs: this.getPositionMs() }),
-      onEnded: () => this.pauseAt(endMs),
+      onEnded: () => this.handleEnd(endMs),
       onUnderrun: (playedMs) => this.playRange({ startMs: playedMs, endMs: this.rangeEndMs }),
       onError: (error) => {
         if (isCurrent()) this.pauseAt(this.getPositionMs(), error)

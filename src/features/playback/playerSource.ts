@@ -16,6 +16,10 @@ export interface PlayerSource {
   enhanced?: Track | null
   /** Shown with the lock-screen controls. A source without a title has none. */
   title?: string
+  /** Starts again at the end, instead of pausing. */
+  isLooping?: boolean
+  /** The tracks are read without delay, so a change of source is heard sooner. */
+  isInMemory?: boolean
 }
 
 /** The caller keeps a lease on `source` for as long as a player holds the track. */

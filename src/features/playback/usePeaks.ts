@@ -1,5 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
 import { buildEditPlan, convertToFrameRange, type Timeline } from '@/features/timeline/timeline'
 
 /** Returns `bucketCount` peaks of the whole timeline, or the previous ones while they load. */
@@ -8,17 +7,17 @@ export function usePeaks(
   timeline: Timeline,
   bucketCount: number
 ): Float32Array | undefined {
-  const { audioProcessor } = useRuntime()
   const request = {
     analysisPath: analysisPath ?? '',
     edits: buildEditPlan(timeline),
     range: convertToFrameRange({ startMs: 0, endMs: timeline.durationMs }),
     bucketCount,
   }
-  return useQuery({
+  return useDatabaseQuery({
     queryKey: ['peaks', request],
-    queryFn: () => audioProcessor.readPeaks(request),
+    tables: [],
+    queryFn: ({ audioProcessor }) => audioProcessor.readPeaks(request),
     enabled: analysisPath !== null && bucketCount > 0,
-    placeholderData: keepPreviousData,
+    keepsPreviousResult: true,
   }).data
 }
