@@ -5,8 +5,8 @@ import { pipeline } from 'node:stream/promises'
 import yauzl from 'yauzl'
 import yazl from 'yazl'
 import { throwIfAborted, type TaskOptions } from '@/services/task'
+import { rethrowAsServiceError } from '@/services/translateNativeError'
 import type { ZipArchiver, ZipEntry } from '@/services/zipArchiver'
-import { translateFileErrors } from './createHostFileSystem'
 
 async function writeFile(
   content: NodeJS.ReadableStream,
@@ -14,7 +14,7 @@ async function writeFile(
   signal: AbortSignal | undefined
 ): Promise<void> {
   try {
-    await translateFileErrors(pipeline(content, createWriteStream(path), { signal }))
+    await pipeline(content, createWriteStream(path), { signal }).catch(rethrowAsServiceError)
   } finally {
     throwIfAborted(signal)
   }
@@ -34,7 +34,7 @@ async function createArchive(
   zipFile.end()
   await Promise.race([
     writeFile(zipFile.outputStream, archivePath, options.signal),
-    translateFileErrors(failure),
+    failure.catch(rethrowAsServiceError),
   ])
 }
 
@@ -57,7 +57,7 @@ async function extractArchive(
   for await (const entry of zipFile.eachEntry()) {
     if (entry.fileName.endsWith('/')) continue
     const path = join(directory, entry.fileName)
-    await translateFileErrors(fs.mkdir(dirname(path), { recursive: true }))
+    await fs.mkdir(dirname(path), { recursive: true }).catch(rethrowAsServiceError)
     await writeFile(await zipFile.openReadStreamPromise(entry), path, options.signal)
     options.onProgress?.(zipFile.entriesRead / zipFile.entryCount)
   }

@@ -32,8 +32,8 @@ function buildTableTriggers(
     // A first insertion leaves every field at version 0, so that an untouched Natural profile never
     // replaces a customised one. An outer conflict clause would override OR IGNORE here.
     `CREATE TRIGGER track_${table}_insert AFTER INSERT ON ${table} BEGIN
-      UPDATE sync_items SET is_deleted = 0, versions = json_object(${renewedVersions.join(', ')}),
-        ${RAISE_REVISION}, ${QUEUE_UPLOAD}
+      UPDATE sync_items SET kind = '${kind}', is_deleted = 0,
+        versions = json_object(${renewedVersions.join(', ')}), ${RAISE_REVISION}, ${QUEUE_UPLOAD}
       WHERE id = new.id;
       INSERT INTO sync_items (id, kind)
       SELECT new.id, '${kind}' WHERE NOT EXISTS (SELECT 1 FROM sync_items WHERE id = new.id);
@@ -100,6 +100,10 @@ export const syncSchema: string[] = [
   )`,
   'CREATE INDEX sync_items_by_tag ON sync_items (item_tag)',
   'CREATE INDEX queued_sync_items ON sync_items (has_error) WHERE object_name IS NULL',
+  `CREATE TRIGGER mark_queued_recording AFTER UPDATE OF object_name ON sync_items
+  WHEN new.object_name IS NULL AND old.object_name IS NOT NULL BEGIN
+    UPDATE recordings SET sync_state = 'uploading' WHERE id = new.id AND sync_state = 'synced';
+  END`,
 
   // The latest listing of the cloud. The generated columns are the fixed-width parts of a name.
   `CREATE TABLE cloud_objects (
@@ -121,6 +125,9 @@ export const syncSchema: string[] = [
     is_code_saved INTEGER NOT NULL DEFAULT 0,
     last_synced_at INTEGER
   )`,
+
+  // Has a row from the moment that Delete all data commits until no trace is left in any file.
+  'CREATE TABLE pending_erasure (id INTEGER PRIMARY KEY CHECK (id = 1))',
 
   ...buildTableTriggers('collections', 'collection', ['name', 'color'], []),
   ...buildTableTriggers(
