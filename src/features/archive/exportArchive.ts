@@ -106,7 +106,11 @@ async function stageItem(
 }
 
 /** Returns the number of damaged items. */
-async function stageLibrary(core: AppCore, directory: string, options: TaskOptions): Promise<number> {
+async function stageLibrary(
+  core: AppCore,
+  directory: string,
+  options: TaskOptions
+): Promise<number> {
   for (const name of [ORIGINALS_DIRECTORY, TRANSCRIPTS_DIRECTORY, ITEMS_DIRECTORY]) {
     await core.fileSystem.createDirectory(`${directory}/${name}`)
   }

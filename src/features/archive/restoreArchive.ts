@@ -4,7 +4,12 @@ import type { AppCore } from '@/features/runtime/appCore'
 import type { AppRuntime } from '@/features/runtime/appRuntime'
 import { DamagedItemError } from '@/features/sync/items/libraryItem'
 import { mergeIncomingItem } from '@/features/sync/items/mergeIncomingItem'
-import { addProgressListener, scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task'
+import {
+  addProgressListener,
+  scaleProgress,
+  throwIfAborted,
+  type TaskOptions,
+} from '@/services/task'
 import type { IncomingFile } from '@/services/userInterface'
 import { readItemFile, unpackArchive, type UnpackedItem } from './unpackArchive'
 
@@ -55,7 +60,9 @@ export function restoreArchive(
     const items = await unpackArchive(runtime, file, directory, unpackingOptions)
     const mergingOptions = scaleProgress(taskOptions, UNPACKING_PROGRESS_FRACTION, 1)
     return runtime.syncEngine.runPaused(() =>
-      mergeUnpackedItems(runtime, items, mergingOptions).finally(() => ensureDefaultProfile(runtime))
+      mergeUnpackedItems(runtime, items, mergingOptions).finally(() =>
+        ensureDefaultProfile(runtime)
+      )
     )
   }
 

@@ -1,7 +1,7 @@
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
 import { ensureDefaultProfile } from '@/features/profiles/profile'
 import type { AppCore } from '@/features/runtime/appCore'
-import { hasErrorCode } from '@/services/serviceError'
+import { hasErrorCode, ServiceError } from '@/services/serviceError'
 import { scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task'
 import { buildMergedObjectStatement, listMissingObjects } from './cloud/cloudIndex'
 import { OBJECT_TYPES } from './cloud/objectNames'
@@ -47,10 +47,11 @@ async function downloadOriginal(
     options.onProgress?.(chunk.offsetBytes / item.original.size_bytes)
   }
 
-  // Each chunk is authenticated, so a mismatch means that the system purged part of the file.
-  if ((await fileSystem.hashFile(path)) === item.original.sha256) return
-  await fileSystem.deletePath(path)
-  throw new Error(`The download of id (${item.id}) does not match its checksum`)
+  const sizeBytes = await fileSystem.getFileSize(path)
+  if (sizeBytes !== item.original.size_bytes) {
+    await fileSystem.deletePath(path)
+    throw new ServiceError('failed', `The system purged part of the download of id (${item.id})`)
+  }
 }
 
 async function pullRecord(context: PullContext, name: string, options: TaskOptions): Promise<void> {
@@ -67,7 +68,9 @@ async function pullRecord(context: PullContext, name: string, options: TaskOptio
         if (hasErrorCode(error, 'disk-full')) await core.fileSystem.deletePath(path)
         throw error
       })
-      return path
+      if ((await core.fileSystem.hashFile(path)) === recording.original.sha256) return path
+      await core.fileSystem.deletePath(path)
+      throw new DamagedObjectError(name)
     },
   })
   if (isComplete) await core.database.executeBatch([buildMergedObjectStatement(name)])
@@ -96,7 +99,10 @@ export async function pullItems(
   let lacksDiskSpace = false
   let pulledItemCount = 0
 
-  async function pullItem(joinedNames: string, onProgress: TaskOptions['onProgress']): Promise<void> {
+  async function pullItem(
+    joinedNames: string,
+    onProgress: TaskOptions['onProgress']
+  ): Promise<void> {
     pulledItemCount += 1
     for (const name of joinedNames.split(' ')) {
       try {

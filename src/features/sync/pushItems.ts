@@ -95,11 +95,7 @@ async function pushItem(
 }
 
 /** Uploads the queued items. An item that cannot be read is marked, and does not stop the others. */
-export async function pushItems(
-  core: AppCore,
-  vault: Vault,
-  options: TaskOptions
-): Promise<void> {
+export async function pushItems(core: AppCore, vault: Vault, options: TaskOptions): Promise<void> {
   const ids = await queryStrings(
     core.database,
     `SELECT id AS value ${QUEUED_ITEMS}
@@ -111,7 +107,8 @@ export async function pushItems(
       try {
         await pushItem(core, vault, id, { signal: options.signal, onProgress })
       } catch (error) {
-        if (!(error instanceof DamagedItemError || hasErrorCode(error, 'file-not-found'))) throw error
+        if (!(error instanceof DamagedItemError || hasErrorCode(error, 'file-not-found')))
+          throw error
         await core.database.executeBatch([
           { sql: 'UPDATE sync_items SET has_error = 1 WHERE id = ?', parameters: [id] },
         ])

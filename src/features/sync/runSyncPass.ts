@@ -18,11 +18,7 @@ const SERVICE_PROBLEMS = ['offline', 'cloud-full', 'cloud-signed-out', 'disk-ful
 
 /** Why a pass did not finish. `reset` means that another phone deleted the cloud copy. */
 export type SyncProblem =
-  | (typeof SERVICE_PROBLEMS)[number]
-  | 'needs-code'
-  | 'needs-update'
-  | 'reset'
-  | 'failed'
+  (typeof SERVICE_PROBLEMS)[number] | 'needs-code' | 'needs-update' | 'reset' | 'failed'
 
 interface PassOptions extends TaskOptions {
   downloadDirectory: DownloadDirectory
@@ -77,7 +73,10 @@ async function exchangeItems(core: AppCore, options: PassOptions): Promise<SyncP
 }
 
 /** Lists the cloud, merges what is new there, and uploads what it lacks. Safe to stop anywhere. */
-export async function runSyncPass(core: AppCore, options: PassOptions): Promise<SyncProblem | null> {
+export async function runSyncPass(
+  core: AppCore,
+  options: PassOptions
+): Promise<SyncProblem | null> {
   try {
     return await exchangeItems(core, options)
   } catch (error) {

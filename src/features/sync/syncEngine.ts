@@ -4,6 +4,7 @@ import type { AppCore } from '@/features/runtime/appCore'
 import type { SqlStatement } from '@/services/database'
 import type { Unsubscribe } from '@/services/task'
 import { createSerialRunner } from '@/utils/createSerialRunner'
+import { createTaskQueue } from '@/utils/createTaskQueue'
 import { logError } from '@/utils/logError'
 import { createDownloadDirectory } from './downloadDirectory'
 import { runSyncPass, type SyncProblem } from './runSyncPass'
@@ -57,11 +58,11 @@ export function createSyncEngine(core: AppCore): SyncEngine {
     problem: null,
   }))
   const downloadDirectory = createDownloadDirectory(core.fileSystem)
+  const enqueuePausedWork = createTaskQueue()
   const isEnabled = (): boolean => settings.state.getState().isSyncEnabled
   let subscriptions: Unsubscribe[] = []
   let passController: AbortController | null = null
   let timer: ReturnType<typeof setTimeout> | undefined
-  let lastPausedWork: Promise<unknown> = Promise.resolve()
   let pauseCount = 0
   let retryCount = 0
   let shouldClearErrors = true
@@ -153,7 +154,11 @@ export function createSyncEngine(core: AppCore): SyncEngine {
           status.setState({ problem: null })
           requestPass()
         }),
-        core.networkStatus.subscribeToConnectivity(requestPass),
+        core.networkStatus.subscribeToConnectivity((isOnline) => {
+          // A transfer can wait for minutes before it fails by itself.
+          if (!isOnline) passController?.abort()
+          requestPass()
+        }),
         core.appLifecycle.subscribeToForeground((isActive) => {
           isInForeground = isActive
           // Android stops timers in the background, so queued changes leave now.
@@ -167,20 +172,19 @@ export function createSyncEngine(core: AppCore): SyncEngine {
       await pausePasses()
     },
     async syncNow() {
-      await lastPausedWork
+      await enqueuePausedWork(async () => undefined)
       shouldClearErrors = true
       retryCount = 0
       await passRunner.requestRun()
     },
     runPaused(work) {
-      const result = Promise.all([pausePasses(), lastPausedWork])
-        .then(work)
-        .finally(() => {
+      const pause = pausePasses()
+      return enqueuePausedWork(() =>
+        pause.then(work).finally(() => {
           pauseCount -= 1
           requestPass()
         })
-      lastPausedWork = result.catch(() => undefined)
-      return result
+      )
     },
   }
 }

@@ -2,12 +2,7 @@ import type { SyncProblem } from './runSyncPass'
 import type { SyncStatus } from './syncEngine'
 
 export type SyncNotice =
-  | SyncProblem
-  | 'deletion-queued'
-  | 'other-key'
-  | 'damaged'
-  | 'unreadable'
-  | 'unsaved-code'
+  SyncProblem | 'deletion-queued' | 'other-key' | 'damaged' | 'unreadable' | 'unsaved-code'
 
 /** Returns the one thing about sync that the user most needs to know, or null when all is well. */
 export function selectSyncNotice(status: SyncStatus, isSyncEnabled: boolean): SyncNotice | null {

@@ -41,7 +41,10 @@ export function buildMergedObjectStatement(name: string): SqlStatement {
   }
 }
 
-export async function listMissingObjects(database: Database, names: string[]): Promise<Set<string>> {
+export async function listMissingObjects(
+  database: Database,
+  names: string[]
+): Promise<Set<string>> {
   const sql = 'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT name FROM cloud_objects)'
   return new Set(await queryStrings(database, sql, [JSON.stringify(names)]))
 }

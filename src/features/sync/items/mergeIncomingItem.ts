@@ -116,7 +116,11 @@ async function commitMerge(
     })
     return { isComplete, isAdded: true }
   }
-  if (merged.kind === 'recording' && previous?.kind === 'recording' && remote.kind === 'recording') {
+  if (
+    merged.kind === 'recording' &&
+    previous?.kind === 'recording' &&
+    remote.kind === 'recording'
+  ) {
     // The copy comes first, so that an interruption cannot lose the dropped edits.
     const copy = buildConflictCopy(previous, remote, merged)
     if (copy && local?.originalPath) await addConflictCopy(core, copy, local.originalPath)

@@ -59,7 +59,8 @@ export function mergeItems(local: LibraryItem, remote: LibraryItem): LibraryItem
   if (local.kind !== remote.kind) {
     throw new DamagedItemError(`id (${local.id}) names a ${local.kind} and a ${remote.kind}`)
   }
-  if (local.kind !== 'recording' || remote.kind !== 'recording') return mergeLiveItems(local, remote)
+  if (local.kind !== 'recording' || remote.kind !== 'recording')
+    return mergeLiveItems(local, remote)
   return {
     ...mergeLiveItems(local, remote),
     tags: sortKeys(mergeFields(local, remote, (item) => item.tags, 'tag:')),
