@@ -43,7 +43,9 @@ export async function addStoredRecording(
       codec: 'aac',
     }),
     buildCancelStatement('render', id),
-    ...(segments.length > 0 ? buildSaveTranscriptStatements(id, { languageTag: 'en', segments }) : []),
+    ...(segments.length > 0
+      ? buildSaveTranscriptStatements(id, { languageTag: 'en', segments })
+      : []),
   ]
 
   await runInTemporaryDirectory(core.fileSystem, async (directory) => {
@@ -79,7 +81,10 @@ type LibraryDescription = Record<(typeof LIBRARY_TABLES)[number], Record<string,
  * Reads the tables directly, with the checksum of each original, so that comparing two libraries
  * does not rely on the serialization under test.
  */
-export async function describeLibrary({ database, fileSystem }: AppCore): Promise<LibraryDescription> {
+export async function describeLibrary({
+  database,
+  fileSystem,
+}: AppCore): Promise<LibraryDescription> {
   const description = {} as LibraryDescription
   for (const table of LIBRARY_TABLES) {
     const rows = await database.executeQuery(`SELECT * FROM ${table} ORDER BY 1, 2`)

@@ -18,10 +18,14 @@ export interface TestPhone extends HeadlessApp {
   cloudDirectory: string
   storeCalls: StoreCall[]
   /** Runs around each call of the cloud store. Replace `intercept` to fail or delay a call. */
-  interceptor: { intercept<Result>(call: StoreCall, proceed: () => Promise<Result>): Promise<Result> }
+  interceptor: {
+    intercept<Result>(call: StoreCall, proceed: () => Promise<Result>): Promise<Result>
+  }
 }
 
-export async function createTestPhone(options: Partial<HeadlessAppOptions> = {}): Promise<TestPhone> {
+export async function createTestPhone(
+  options: Partial<HeadlessAppOptions> = {}
+): Promise<TestPhone> {
   const { cloudDirectory = createTestDirectory() } = options
   const storeCalls: StoreCall[] = []
   const interceptor: TestPhone['interceptor'] = { intercept: (_call, proceed) => proceed() }
@@ -36,7 +40,8 @@ export async function createTestPhone(options: Partial<HeadlessAppOptions> = {})
         runCall({ method: 'putObject', name }, () => store.putObject(name, bytes, signal)),
       getObject: (name, signal) =>
         runCall({ method: 'getObject', name }, () => store.getObject(name, signal)),
-      deleteObject: (name) => runCall({ method: 'deleteObject', name }, () => store.deleteObject(name)),
+      deleteObject: (name) =>
+        runCall({ method: 'deleteObject', name }, () => store.deleteObject(name)),
     })
 
   const app = await createTestApp({
@@ -56,7 +61,9 @@ export async function turnSyncOn(phone: HeadlessApp): Promise<void> {
 }
 
 /** Starts a phone with sync on and an empty cloud. */
-export async function createSyncingPhone(options?: Partial<HeadlessAppOptions>): Promise<TestPhone> {
+export async function createSyncingPhone(
+  options?: Partial<HeadlessAppOptions>
+): Promise<TestPhone> {
   const phone = await createTestPhone(options)
   await turnSyncOn(phone)
   return phone

@@ -51,9 +51,11 @@ async function syncWithFailure({ phone, seed }: Step) {
 
 const ACTIONS: Record<string, (step: Step) => Promise<unknown>> = {
   add: async ({ phone, addedIds }) => addedIds.add(await addStoredRecording(phone)),
-  rename: ({ phone, recordingId, seed }) => renameRecording(phone.database, recordingId, `Title ${seed}`),
+  rename: ({ phone, recordingId, seed }) =>
+    renameRecording(phone.database, recordingId, `Title ${seed}`),
   cut: ({ phone, recordingId, seed }) => storeCut(phone, recordingId, 100 + seed),
-  mark: ({ phone, recordingId, seed }) => addMarker(phone.database, recordingId, { atMs: seed, label: '' }),
+  mark: ({ phone, recordingId, seed }) =>
+    addMarker(phone.database, recordingId, { atMs: seed, label: '' }),
   unmark: (step) => runSql(step, 'DELETE FROM markers WHERE recording_id = ?', step.recordingId),
   correct: (step) => runSql(step, 'UPDATE transcript_segments SET text = ?', `Text ${step.seed}`),
   delete: ({ phone, recordingId }) => deleteRecordings(phone, [recordingId]),
@@ -63,14 +65,27 @@ const ACTIONS: Record<string, (step: Step) => Promise<unknown>> = {
     await deleteRecordings(phone, [recordingId])
     await purgeRecordings(phone, [recordingId])
   },
-  addCollection: ({ phone }) => saveCollection(phone.database, { kind: 'tag', name: createId(), color: '#000000' }),
-  renameCollection: (step) => runSql(step, 'UPDATE collections SET name = ? WHERE id = ?', createId(), step.collectionId),
+  addCollection: ({ phone }) =>
+    saveCollection(phone.database, { kind: 'tag', name: createId(), color: '#000000' }),
+  renameCollection: (step) =>
+    runSql(step, 'UPDATE collections SET name = ? WHERE id = ?', createId(), step.collectionId),
   deleteCollection: ({ phone, collectionId }) => deleteCollection(phone.database, collectionId),
   tag: (step) =>
-    runSql(step, 'INSERT OR IGNORE INTO recording_tags SELECT ?, id FROM collections WHERE id = ?', step.recordingId, step.collectionId),
+    runSql(
+      step,
+      'INSERT OR IGNORE INTO recording_tags SELECT ?, id FROM collections WHERE id = ?',
+      step.recordingId,
+      step.collectionId
+    ),
   file: (step) =>
-    runSql(step, 'UPDATE recordings SET folder_id = (SELECT id FROM collections WHERE id = ?) WHERE id = ?', step.collectionId, step.recordingId),
-  changeProfile: (step) => runSql(step, 'UPDATE profiles SET warmth = ? WHERE id = ?', step.seed % 100, step.profileId),
+    runSql(
+      step,
+      'UPDATE recordings SET folder_id = (SELECT id FROM collections WHERE id = ?) WHERE id = ?',
+      step.collectionId,
+      step.recordingId
+    ),
+  changeProfile: (step) =>
+    runSql(step, 'UPDATE profiles SET warmth = ? WHERE id = ?', step.seed % 100, step.profileId),
   chooseDefault: (step) => runSql(step, 'UPDATE profiles SET is_default = id = ?', step.profileId),
   deleteProfile: ({ phone, profileId }) => deleteProfile(phone, profileId),
   sync: ({ phone }) => phone.syncEngine.syncNow(),

@@ -58,7 +58,10 @@ describe('concurrent changes', () => {
     await setFavorite(second.database, id, true)
     await syncPhones([first, second])
 
-    expect(await readRecording(first.database, id)).toMatchObject({ title: 'Renamed', isFavorite: true })
+    expect(await readRecording(first.database, id)).toMatchObject({
+      title: 'Renamed',
+      isFavorite: true,
+    })
   })
 
   it('keeps the markers that each phone adds', async () => {
@@ -68,7 +71,10 @@ describe('concurrent changes', () => {
     await addMarker(second.database, id, { atMs: 2, label: 'Second' })
     await syncPhones([first, second])
 
-    expect(await listMarkers(first.database, id)).toMatchObject([{ label: 'First' }, { label: 'Second' }])
+    expect(await listMarkers(first.database, id)).toMatchObject([
+      { label: 'First' },
+      { label: 'Second' },
+    ])
   })
 
   it('lets a later change win over one from a phone whose clock is years ahead', async () => {

@@ -176,7 +176,10 @@ describe('damaged data', () => {
     flipByte(join(first.cloudDirectory, recordName))
     await second.syncEngine.syncNow()
 
-    expect(await readRecording(second.database, id)).toMatchObject({ title: 'Take', syncState: 'error' })
+    expect(await readRecording(second.database, id)).toMatchObject({
+      title: 'Take',
+      syncState: 'error',
+    })
   })
 
   it('syncs the rest of the library around a corrupt row', async () => {

@@ -153,7 +153,9 @@ describe('transfers', () => {
   it('does not upload a capture that is still to be encoded', async () => {
     const phone = await createSyncingPhone()
     const id = await addStoredRecording(phone)
-    await phone.database.executeBatch([{ sql: "UPDATE recordings SET pending_quality = 'compact'" }])
+    await phone.database.executeBatch([
+      { sql: "UPDATE recordings SET pending_quality = 'compact'" },
+    ])
 
     await phone.syncEngine.syncNow()
 
