@@ -5,6 +5,7 @@ import {
   buildRenderStatements,
   buildStaleRenderStatements,
 } from '@/features/enhancement/renderRequests'
+import { PAGE_SIZE } from '@/features/library/libraryItems'
 import { buildAssignStatements } from '@/features/profiles/assignProfile'
 import { readProfile } from '@/features/profiles/profile'
 import { enhanceErrorCodeSchema } from '@/features/recordings/recording'
@@ -16,7 +17,7 @@ type BatchCore = Pick<AppCore, 'database'>
 const itemStatusSchema = z.enum(['waiting', 'rendering', 'done', 'failed', 'cancelled'])
 
 const batchItemSchema = z.object({
-  recordingId: z.string(),
+  id: z.string(),
   title: z.string(),
   profileName: z.string().nullable(),
   presetId: z.string().nullable(),
@@ -71,15 +72,15 @@ export async function findBatch(database: Database): Promise<Batch | null> {
   }
 }
 
-/** Returns the first `limit` items, newest first, which is the order in which they render. */
-export function listBatchItems(database: Database, limit: number): Promise<BatchItem[]> {
+/** Returns a page of items, newest first, which is the order in which they render. */
+export function listBatchPage(database: Database, offset: number): Promise<BatchItem[]> {
   return queryValidRows(
     database,
     batchItemSchema,
-    `SELECT items.*, profiles.name AS profileName, preset_id AS presetId
-     FROM (${BATCH_ITEMS}) AS items LEFT JOIN profiles ON profiles.id = profileId
-     ORDER BY createdAt DESC, recordingId LIMIT ?`,
-    [limit]
+    `SELECT recordingId AS id, title, status, errorCode, profiles.name AS profileName, preset_id AS presetId
+     FROM (${BATCH_ITEMS}) LEFT JOIN profiles ON profiles.id = profileId
+     ORDER BY createdAt DESC, recordingId LIMIT ? OFFSET ?`,
+    [PAGE_SIZE, offset]
   )
 }
 

@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query'
+import { PAGE_SIZE } from '@/features/library/libraryItems'
 import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
-import { findBatch, listBatchItems, type Batch, type BatchItem } from './batch'
+import { usePagedQuery, type PagedResult } from '@/features/runtime/usePagedQuery'
+import { findBatch, listBatchPage, type Batch, type BatchItem } from './batch'
 
 const BATCH_TABLES = ['batch_items', 'recordings', 'jobs', 'profiles']
 
@@ -13,11 +15,11 @@ export function useBatch(): UseQueryResult<Batch | null> {
   })
 }
 
-export function useBatchItems(limit: number): UseQueryResult<BatchItem[]> {
-  return useDatabaseQuery({
-    queryKey: ['batchItems', limit],
+export function useBatchItems(): PagedResult<BatchItem> {
+  return usePagedQuery({
+    queryKey: ['batchItems'],
     tables: BATCH_TABLES,
-    queryFn: ({ database }) => listBatchItems(database, limit),
-    keepsPreviousResult: true,
+    pageSize: PAGE_SIZE,
+    queryPage: ({ database }, offset) => listBatchPage(database, offset),
   })
 }

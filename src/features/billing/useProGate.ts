@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useToast } from '@/components'
-import { describeError } from '@/features/errors/userFacingError'
+import { useErrorToast } from '@/features/errors/useErrorToast'
 import { ProRequiredError } from './entitlement'
 import { useIsPro } from './useIsPro'
 
@@ -18,7 +17,7 @@ interface ProGate {
 export function useProGate(): ProGate {
   const isPro = useIsPro()
   const navigation = useNavigation()
-  const { showToast } = useToast()
+  const showError = useErrorToast()
 
   function openPaywall(): void {
     navigation.navigate('Paywall')
@@ -26,7 +25,7 @@ export function useProGate(): ProGate {
 
   function reportError(error: unknown): void {
     if (error instanceof ProRequiredError) openPaywall()
-    else showToast({ message: describeError(error) })
+    else showError(error)
   }
 
   async function runAction(action: () => unknown): Promise<void> {

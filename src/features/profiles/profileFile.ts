@@ -12,6 +12,8 @@ export const MAX_PROFILE_FILE_SIZE_BYTES = 64 * 1024
 const FORMAT_NAME = 'tonewell-profile'
 const FORMAT_VERSION = 1
 const BYTE_ORDER_MARK = /^\uFEFF/
+/** What a decoder puts in place of bytes that are not UTF-8. */
+const REPLACEMENT_CHARACTER = '\uFFFD'
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) })
 const bodySchema = z.object({ name: z.string(), settings: soundSettingsSchema })
@@ -29,11 +31,16 @@ export function checkProfileFileSize(sizeBytes: number): void {
   )
 }
 
+export function throwMalformedFileError(cause: unknown): never {
+  throw new UserFacingError(String(cause), i18n.t('profiles:file.malformed'))
+}
+
 function parseJson(text: string): unknown {
   try {
+    if (text.includes(REPLACEMENT_CHARACTER)) throw new SyntaxError('text is not UTF-8')
     return JSON.parse(text.replace(BYTE_ORDER_MARK, ''))
   } catch (error) {
-    throw new UserFacingError(String(error), i18n.t('profiles:file.malformed'))
+    throwMalformedFileError(error)
   }
 }
 

@@ -1,9 +1,13 @@
-import { z } from 'zod'
-import { queryValidRows } from '@/database/rows'
 import { readSpeechSpectrum } from '@/features/enhancement/derivedAudio'
 import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { runWithLease } from '@/features/files/lease'
+import {
+  NEWEST_FIRST,
+  PAGE_SIZE,
+  queryLibraryItems,
+  type LibraryItem,
+} from '@/features/library/libraryItems'
 import type { SoundSettings } from '@/features/presets/soundSettings'
 import type { AppCore } from '@/features/runtime/appCore'
 import { i18n } from '@/i18n'
@@ -13,27 +17,10 @@ import { scaleProgress, type TaskOptions } from '@/services/task'
 /** A few words describe their vowels more than the voice and the microphone. */
 const MIN_SPEECH_DURATION_MS = 3000
 
-const candidateSchema = z.object({
-  id: z.string(),
-  title: z.string(),
-  createdAt: z.number(),
-  durationMs: z.number(),
-})
-
-export type ReferenceCandidate = z.infer<typeof candidateSchema>
-
-/** Returns the newest `limit` recordings of the user's own voice. */
-export function listReferenceCandidates(
-  database: Database,
-  limit: number
-): Promise<ReferenceCandidate[]> {
-  return queryValidRows(
-    database,
-    candidateSchema,
-    `SELECT id, title, created_at AS createdAt, edited_duration_ms AS durationMs FROM recordings
-     WHERE deleted_at IS NULL AND NOT is_synthesized ORDER BY created_at DESC LIMIT ?`,
-    [limit]
-  )
+/** Returns a page of the recordings that hold the user's own voice. */
+export function listReferencePage(database: Database, offset: number): Promise<LibraryItem[]> {
+  const clauses = `WHERE deleted_at IS NULL AND NOT is_synthesized ${NEWEST_FIRST} LIMIT ? OFFSET ?`
+  return queryLibraryItems(database, clauses, [PAGE_SIZE, offset])
 }
 
 /** Returns the recording's long-term speech spectrum, for Match my voice. */

@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query'
+import { PAGE_SIZE, type LibraryItem } from '@/features/library/libraryItems'
 import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
+import { usePagedQuery, type PagedResult } from '@/features/runtime/usePagedQuery'
 import { listProfiles, readProfileOrDefault, type VoiceProfile } from './profile'
 import { listProfileSummaries, type ProfileSummary } from './profileSummaries'
-import { listReferenceCandidates, type ReferenceCandidate } from './referenceSpectrum'
+import { listReferencePage } from './referenceSpectrum'
 
 export function useProfiles(): UseQueryResult<VoiceProfile[]> {
   return useDatabaseQuery({
@@ -34,11 +36,11 @@ export function useProfileSummaries(): UseQueryResult<ProfileSummary[]> {
   })
 }
 
-export function useReferenceCandidates(limit: number): UseQueryResult<ReferenceCandidate[]> {
-  return useDatabaseQuery({
-    queryKey: ['referenceCandidates', limit],
-    tables: ['recordings'],
-    queryFn: ({ database }) => listReferenceCandidates(database, limit),
-    keepsPreviousResult: true,
+export function useReferenceCandidates(): PagedResult<LibraryItem> {
+  return usePagedQuery({
+    queryKey: ['referenceCandidates'],
+    tables: ['recordings', 'profiles'],
+    pageSize: PAGE_SIZE,
+    queryPage: ({ database }, offset) => listReferencePage(database, offset),
   })
 }

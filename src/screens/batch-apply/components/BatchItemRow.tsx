@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText, Icon, ProgressBar, type IconName } from '@/components'
 import type { BatchItem } from '@/features/batch/batch'
 import { useJobProgress } from '@/features/jobs/useJobProgress'
+import { itemRowStyle } from '@/features/library/ItemSummary'
 import { ProfileTile } from '@/features/profiles/ProfileTile'
 import { spacing, type ColorName } from '@/theme'
 
@@ -16,8 +17,8 @@ const STATUS_MARKS: Partial<Record<BatchItem['status'], { name: IconName; color:
 
 export function BatchItemRow({ item }: { item: BatchItem }): ReactElement {
   const { t } = useTranslation('batch')
-  const { recordingId, title, profileName, presetId, status, errorCode } = item
-  const progressFraction = useJobProgress('render', recordingId)
+  const { id, title, profileName, presetId, status, errorCode } = item
+  const progressFraction = useJobProgress('render', id)
   const mark = STATUS_MARKS[status]
 
   function renderStatus(): ReactElement {
@@ -46,7 +47,7 @@ export function BatchItemRow({ item }: { item: BatchItem }): ReactElement {
   }
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={itemRowStyle}>
       <ProfileTile presetId={presetId} />
       <View style={styles.fill}>
         <AppText variant="rowTitle" numberOfLines={2}>
@@ -60,7 +61,6 @@ export function BatchItemRow({ item }: { item: BatchItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
   fill: { flex: 1 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 })

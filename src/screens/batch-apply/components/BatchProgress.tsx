@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, EmptyState, ErrorState, FloatingCard, Screen, SkeletonRows } from '@/components'
@@ -7,12 +7,11 @@ import { cancelBatch, dismissBatch, retryBatchFailures } from '@/features/batch/
 import { useBatch, useBatchItems } from '@/features/batch/useBatch'
 import { useProGate } from '@/features/billing/useProGate'
 import { describeError } from '@/features/errors/userFacingError'
+import { ItemSeparator } from '@/features/library/ItemSeparator'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { SCREEN_MARGIN, spacing } from '@/theme'
+import { spacing } from '@/theme'
 import { BatchItemRow } from './BatchItemRow'
 import { BatchSummary } from './BatchSummary'
-
-const PAGE_SIZE = 50
 
 interface BatchProgressProps {
   header: ReactElement
@@ -23,9 +22,8 @@ export function BatchProgress({ header, onClose }: BatchProgressProps): ReactEle
   const { t } = useTranslation(['batch', 'common'])
   const runtime = useRuntime()
   const { runAction } = useProGate()
-  const [limit, setLimit] = useState(PAGE_SIZE)
   const { data: batch, error, isFetching, refetch } = useBatch()
-  const { data: items } = useBatchItems(limit)
+  const { items, loadMoreItems } = useBatchItems()
 
   function renderPlaceholder(): ReactElement {
     if (error) return <ErrorState message={describeError(error)} onRetry={refetch} />
@@ -78,9 +76,10 @@ export function BatchProgress({ header, onClose }: BatchProgressProps): ReactEle
     >
       <FlashList
         data={items}
-        keyExtractor={(item) => item.recordingId}
+        keyExtractor={(item) => item.id}
         contentContainerStyle={styles.list}
-        onEndReached={() => items?.length === limit && setLimit(limit + PAGE_SIZE)}
+        onEndReached={loadMoreItems}
+        ItemSeparatorComponent={ItemSeparator}
         ListHeaderComponent={<BatchSummary batch={batch} />}
         renderItem={({ item }) => <BatchItemRow item={item} />}
       />
@@ -89,5 +88,5 @@ export function BatchProgress({ header, onClose }: BatchProgressProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
+  list: { paddingBottom: spacing.lg },
 })

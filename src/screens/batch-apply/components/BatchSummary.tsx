@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { announce, AppText, Card, ProgressBar } from '@/components'
 import type { Batch } from '@/features/batch/batch'
-import { spacing } from '@/theme'
+import { SCREEN_MARGIN, spacing } from '@/theme'
 
 export function BatchSummary({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation('batch')
@@ -33,5 +33,11 @@ export function BatchSummary({ batch }: { batch: Batch }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginTop: spacing.xs, marginBottom: spacing.sm, padding: spacing.lg },
+  card: {
+    gap: spacing.md,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+    marginHorizontal: SCREEN_MARGIN,
+    padding: spacing.lg,
+  },
 })

@@ -1,12 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AppText, Banner, Button, ListRow, ProgressBar, Sheet, useToast } from '@/components'
 import { describeError } from '@/features/errors/userFacingError'
-import {
-  measureReferenceSpectrum,
-  type ReferenceCandidate,
-} from '@/features/profiles/referenceSpectrum'
+import type { LibraryItem } from '@/features/library/libraryItems'
+import { measureReferenceSpectrum } from '@/features/profiles/referenceSpectrum'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { SCREEN_MARGIN, spacing } from '@/theme'
 import { ReferenceList } from './ReferenceList'
@@ -44,7 +42,7 @@ export function MatchVoiceRow({ hasReference, onChange }: MatchVoiceRowProps): R
     closeSheet()
   }
 
-  async function matchRecording({ id, title }: ReferenceCandidate): Promise<void> {
+  async function matchRecording({ id, title }: LibraryItem): Promise<void> {
     cancelMeasurement()
     controllerRef.current = new AbortController()
     const { signal } = controllerRef.current
@@ -99,11 +97,7 @@ export function MatchVoiceRow({ hasReference, onChange }: MatchVoiceRowProps): R
         isScrollable={false}
         footer={renderFooter()}
       >
-        {error !== null && (
-          <View style={styles.banner}>
-            <Banner message={describeError(error)} />
-          </View>
-        )}
+        {error !== null && <Banner message={describeError(error)} style={styles.banner} />}
         <ReferenceList onSelect={matchRecording} />
       </Sheet>
     </>
@@ -111,5 +105,5 @@ export function MatchVoiceRow({ hasReference, onChange }: MatchVoiceRowProps): R
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.md },
 })

@@ -1,35 +1,33 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import {
+  AppPressable,
   AppText,
   EmptyState,
   ErrorState,
-  IconTile,
-  ListRow,
   SkeletonRows,
   useBottomInset,
 } from '@/components'
 import { describeError } from '@/features/errors/userFacingError'
-import type { ReferenceCandidate } from '@/features/profiles/referenceSpectrum'
+import { ItemSeparator } from '@/features/library/ItemSeparator'
+import { itemRowStyle, ItemSummary } from '@/features/library/ItemSummary'
+import type { LibraryItem } from '@/features/library/libraryItems'
 import { useReferenceCandidates } from '@/features/profiles/useProfiles'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { formatDayAndTime, formatDuration } from '@/i18n/format'
+import { formatDayAndTime } from '@/i18n/format'
 import { SCREEN_MARGIN, spacing } from '@/theme'
 
-const PAGE_SIZE = 50
-
 interface ReferenceListProps {
-  onSelect: (recording: ReferenceCandidate) => unknown
+  onSelect: (recording: LibraryItem) => unknown
 }
 
 export function ReferenceList({ onSelect }: ReferenceListProps): ReactElement {
   const { t } = useTranslation('profiles')
   const { clock } = useRuntime()
   const paddingBottom = useBottomInset()
-  const [limit, setLimit] = useState(PAGE_SIZE)
-  const { data: recordings, error, refetch } = useReferenceCandidates(limit)
+  const { items: recordings, error, loadMoreItems, refetch } = useReferenceCandidates()
 
   function renderPlaceholder(): ReactElement {
     if (error) return <ErrorState message={describeError(error)} onRetry={refetch} />
@@ -42,7 +40,8 @@ export function ReferenceList({ onSelect }: ReferenceListProps): ReactElement {
       data={recordings}
       keyExtractor={(recording) => recording.id}
       contentContainerStyle={{ paddingBottom }}
-      onEndReached={() => recordings?.length === limit && setLimit(limit + PAGE_SIZE)}
+      onEndReached={loadMoreItems}
+      ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={
         <AppText variant="secondary" color="textSecondary" style={[styles.inset, styles.message]}>
           {t('match.message')}
@@ -50,15 +49,12 @@ export function ReferenceList({ onSelect }: ReferenceListProps): ReactElement {
       }
       ListEmptyComponent={renderPlaceholder()}
       renderItem={({ item: recording }) => (
-        <ListRow
-          leading={<IconTile icon="mic" size={40} />}
-          label={recording.title}
-          description={formatDayAndTime(recording.createdAt, clock.getTimeMs())}
-          value={formatDuration(recording.durationMs)}
-          trailing={null}
-          onPress={() => onSelect(recording)}
-          style={styles.inset}
-        />
+        <AppPressable onPress={() => onSelect(recording)} style={itemRowStyle}>
+          <ItemSummary
+            item={recording}
+            detail={formatDayAndTime(recording.createdAt, clock.getTimeMs())}
+          />
+        </AppPressable>
       )}
     />
   )
