@@ -4,3 +4,6 @@ set(CMAKE_TRY_COMPILE_TARGET_TYPE STATIC_LIBRARY)
 project(TonewellArm64Check C CXX)
 
 include("${PROJECT_ROOT}/modules/audio-engine/engine.cmake")
+if(NOT APPLE)
+  target_compile_options(tonewell_engine PRIVATE -include "${CMAKE_CURRENT_LIST_DIR}/AppleIntegerTypes.h")
+endif()
