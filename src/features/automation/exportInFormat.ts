@@ -1,15 +1,12 @@
-import { requirePro } from '@/features/billing/entitlement'
 import { UserFacingError } from '@/features/errors/userFacingError'
-import { buildFileName } from '@/features/export/fileNames'
-import { OUTPUT_PROFILES } from '@/features/export/outputProfiles'
-import { writeEnhancedFile } from '@/features/export/writeEnhancedFile'
-import { createTemporaryDirectory } from '@/features/files/temporaryFiles'
-import { readRecording } from '@/features/recordings/recording'
+import { exportRecording, type RecordingExportRequest } from '@/features/export/exportRecording'
+import { TEXT_FORMAT_IDS } from '@/features/export/textFormats'
 import type { AppCore } from '@/features/runtime/appCore'
 import { i18n } from '@/i18n'
 import type { SharedFile } from '@/services/userInterface'
 
-const EXPORT_FORMATS = ['m4a', 'wav'] as const
+/** `ExportFormat` in ExportIntent.swift has the same values. */
+const EXPORT_FORMATS = ['m4a', 'wav', 'original', ...TEXT_FORMAT_IDS] as const
 
 type ExportFormat = (typeof EXPORT_FORMATS)[number]
 
@@ -22,22 +19,26 @@ export function parseExportFormat(requestedFormat = 'm4a'): ExportFormat {
   )
 }
 
-/** Writes one file, in the output profile that was last used. */
+function buildExportRequest(recordingId: string, format: ExportFormat): RecordingExportRequest {
+  switch (format) {
+    case 'original':
+      return { recordingId, source: 'original', audioFormat: format, textFormats: [] }
+    case 'm4a':
+    case 'wav':
+      return { recordingId, source: 'enhanced', audioFormat: format, textFormats: [] }
+    default:
+      return { recordingId, source: 'enhanced', audioFormat: null, textFormats: [format] }
+  }
+}
+
+/** Writes one file, in the output profile that was last used. `exportRecording` checks the tier. */
 export async function exportInFormat(
   core: AppCore,
   recordingId: string,
   format: ExportFormat
 ): Promise<SharedFile> {
-  if (format === 'wav') await requirePro(core.database, 'WAV export')
-  const { title } = await readRecording(core.database, recordingId)
-  const outputProfile = OUTPUT_PROFILES[core.settings.state.getState().outputProfileId]
-  const path = `${await createTemporaryDirectory(core.fileSystem)}/${buildFileName(title, format)}`
-  await core.backgroundWork.runInBackground('processing', (onProgress) =>
-    writeEnhancedFile(
-      core,
-      { recordingId, format, outputProfile, outputPath: path },
-      { onProgress }
-    )
-  )
-  return { path, mimeType: format === 'wav' ? 'audio/wav' : 'audio/mp4' }
+  const { files } = await exportRecording(core, buildExportRequest(recordingId, format))
+  const [file] = files
+  if (!file) throw new Error(`The export in format (${format}) wrote no file`)
+  return file
 }

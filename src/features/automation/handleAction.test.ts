@@ -129,7 +129,24 @@ describe('export', () => {
     expect(app.user.sharedFiles).toMatchObject([{ mimeType: 'audio/mp4' }])
   })
 
-  it.each(['wav'])('opens the Paywall for %s on the free tier', async (format) => {
+  it.each([
+    ['wav', 'Intro.wav'],
+    ['original', 'Intro.wav'],
+    ['txt', 'Intro.txt'],
+    ['Markdown', 'Intro.md'],
+    ['srt', 'Intro.srt'],
+    ['vtt', 'Intro.vtt'],
+  ])('writes the format %s with Pro', async (format, fileName) => {
+    await grantPro(app)
+    await addTestRecording(app, { title: 'Intro' })
+
+    const { filePath } = await startTestRequestHandler(app).sendRequest({ type: 'export', format })
+
+    expect(basename(filePath)).toBe(fileName)
+    expect(readFileSync(filePath).length).toBeGreaterThan(0)
+  })
+
+  it.each(['wav', 'srt', 'vtt'])('opens the Paywall for %s on the free tier', async (format) => {
     await addTestRecording(app)
     const handler = startTestRequestHandler(app)
 
