@@ -1,7 +1,6 @@
 import { statSync } from 'node:fs'
 import { join, resolve } from 'node:path'
 import { Command, Option } from 'commander'
-import { startVitest } from 'vitest/node'
 import { PROJECT_DIRECTORY } from '@dev/engine/engineBuild'
 import type { CorpusOptions } from './corpus'
 
@@ -28,6 +27,8 @@ const command = new Command('test:corpus')
     if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
       command.error(`error: directory (${directory}) is not a directory`)
     }
+    // Vitest is an ES module only, and tsx runs this file as CommonJS.
+    const { startVitest } = await import('vitest/node')
     await startVitest('test', filters, {
       root: PROJECT_DIRECTORY,
       config: join(PROJECT_DIRECTORY, 'dev/corpus/vitest.config.mts'),
