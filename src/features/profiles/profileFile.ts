@@ -31,16 +31,12 @@ export function checkProfileFileSize(sizeBytes: number): void {
   )
 }
 
-export function throwMalformedFileError(cause: unknown): never {
-  throw new UserFacingError(String(cause), i18n.t('profiles:file.malformed'))
-}
-
 function parseJson(text: string): unknown {
   try {
     if (text.includes(REPLACEMENT_CHARACTER)) throw new SyntaxError('text is not UTF-8')
     return JSON.parse(text.replace(BYTE_ORDER_MARK, ''))
   } catch (error) {
-    throwMalformedFileError(error)
+    throw new UserFacingError(String(error), i18n.t('profiles:file.malformed'))
   }
 }
 

@@ -11,7 +11,6 @@ import {
   formatProfileFile,
   parseProfileFile,
   PROFILE_FILE_EXTENSION,
-  throwMalformedFileError,
 } from './profileFile'
 import { countProfileRecordings, createProfile, saveProfile } from './updateProfile'
 
@@ -31,8 +30,7 @@ async function readProfileFile(core: AppCore, file: IncomingFile): Promise<Profi
     const path = `${directory}/profile`
     await core.documentPicker.copyDocument(file, path)
     checkProfileFileSize(await core.fileSystem.getFileSize(path))
-    // The phones' decoder rejects bytes that are not UTF-8.
-    return parseProfileFile(await core.fileSystem.readText(path).catch(throwMalformedFileError))
+    return parseProfileFile(await core.fileSystem.readText(path))
   })
 }
 
