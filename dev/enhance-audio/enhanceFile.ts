@@ -5,6 +5,7 @@ import { buildAddon } from '@dev/engine/engineBuild'
 import { describeHostFile } from '@dev/host/ScriptedUser'
 import { startHeadlessApp, type HeadlessApp } from '@dev/host/startHeadlessApp'
 import { grantPro } from '@dev/testing/grantPro'
+import { applySmartTrim } from '@/features/edits/smartTrim'
 import { readSpeechSpectrum } from '@/features/enhancement/derivedAudio'
 import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
 import { describeError } from '@/features/errors/userFacingError'
@@ -71,6 +72,16 @@ async function buildSettings(
   }
 }
 
+async function trimSilence(
+  app: HeadlessApp,
+  recordingId: string,
+  task: TaskOptions
+): Promise<void> {
+  const { edits, isRoomTooLoud } = await applySmartTrim(app, recordingId, task)
+  if (isRoomTooLoud && edits.length === 0)
+    console.warn('warning: the room is too loud for --smart-trim')
+}
+
 /** Runs a fresh app in a temporary directory. Nothing remains but the output, and that only on success. */
 export async function enhanceFile(
   inputPath: string,
@@ -95,6 +106,7 @@ export async function enhanceFile(
     const settings = await buildSettings(app, options, { signal })
     await saveProfile(app, NATURAL_PROFILE_ID, { name: options.preset, settings })
     const recordingId = await importPath(app, inputPath, { signal })
+    if (options.smartTrim) await trimSilence(app, recordingId, { signal })
     const outputProfile = options.outputProfile
       ? OUTPUT_PROFILES[options.outputProfile]
       : RENDER_OUTPUT_PROFILE

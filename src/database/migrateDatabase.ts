@@ -32,6 +32,8 @@ export async function migrateDatabase(database: Database): Promise<void> {
   await database.executeQuery('PRAGMA journal_mode = WAL')
   // A commit must survive a power loss, because files are deleted on the strength of it.
   await database.executeQuery('PRAGMA synchronous = FULL')
+  // Android gives SQLite no temporary directory.
+  await database.executeQuery('PRAGMA temp_store = MEMORY')
 
   const versionSchema = z.object({ user_version: z.number() })
   const versionRow = await queryOneRow(database, versionSchema, 'PRAGMA user_version')

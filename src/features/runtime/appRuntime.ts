@@ -1,5 +1,6 @@
 import { createPurchaseManager, type PurchaseManager } from '@/features/billing/purchaseManager'
 import { deleteUnfinishedCacheFiles } from '@/features/cache/cacheSpace'
+import { finishDataDeletion } from '@/features/data-deletion/deleteAllData'
 import { RESET_INTERRUPTED_RENDERS } from '@/features/enhancement/renderRequests'
 import { runRenderJob } from '@/features/enhancement/runRenderJob'
 import { RELEASE_STAGED_ORIGINALS } from '@/features/files/originalFiles'
@@ -34,6 +35,7 @@ async function recoverStorage(core: AppCore): Promise<void> {
   await deleteUnfinishedCacheFiles(core)
   await core.database.executeBatch([RELEASE_STAGED_ORIGINALS, RESET_INTERRUPTED_RENDERS])
   await ensureDefaultProfile(core)
+  await finishDataDeletion(core).catch(logError)
 }
 
 export async function startRuntime(services: Services): Promise<AppRuntime> {

@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import { Banner } from '@/components'
 import { useBatch } from '@/features/batch/useBatch'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { SyncBanner } from '@/features/sync/SyncBanner'
 import { SCREEN_MARGIN, spacing } from '@/theme'
 import { ImportRow } from './ImportRow'
 
@@ -18,6 +19,7 @@ export function LibraryNotices(): ReactElement {
 
   return (
     <>
+      <SyncBanner style={styles.banner} />
       {batch && (batch.isRunning || batch.failedCount > 0) && (
         <Banner
           tone={batch.isRunning ? 'information' : 'warning'}
