@@ -155,7 +155,7 @@ test.describe('suggestions', () => {
     await getButton(page, 'Accept chapters').click()
     await getButton(page, 'Overview').click()
 
-    await getButton(page, 'Shaping and baking, 0:25').click()
+    await getButton(page, '0:25 Shaping and baking').click()
 
     await expect(page.getByTestId('active-word')).toHaveText('When')
     await expect(page.getByTestId('active-word')).toBeInViewport()

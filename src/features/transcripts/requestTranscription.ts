@@ -6,7 +6,7 @@ import { i18n } from '@/i18n'
 import type { Database } from '@/services/database'
 import type { TranscriptionLanguage } from '@/services/speech'
 import { throwIfAborted, type TaskOptions } from '@/services/task'
-import { buildSetFailureStatement } from './transcriptionStatus'
+import { buildSetFailureStatement, type TranscriptionFailure } from './transcriptionStatus'
 
 async function confirmLossOfCorrections(core: AppCore, recordingId: string): Promise<boolean> {
   const sql = 'SELECT has_corrections FROM transcripts WHERE recording_id = ?'
@@ -49,14 +49,17 @@ export function cancelTranscription(database: Database, recordingId: string): Pr
   ])
 }
 
-/** Queues each recording without a transcript that the chosen language or a new model may help. */
-function retryMissingTranscripts(database: Database): Promise<void> {
+/** Queues each recording that has no transcript because of `failure`. */
+export function retryMissingTranscripts(
+  database: Database,
+  failure: TranscriptionFailure
+): Promise<void> {
   return database.executeBatch([
     {
       sql: `INSERT OR IGNORE INTO jobs (kind, recording_id)
             SELECT 'transcribe', recording_id FROM transcription_requests
-            WHERE failure IN ('model-missing', 'unsupported-language')
-              AND recording_id NOT IN (SELECT recording_id FROM transcripts)`,
+            WHERE failure = ? AND recording_id NOT IN (SELECT recording_id FROM transcripts)`,
+      parameters: [failure],
     },
   ])
 }
@@ -82,11 +85,12 @@ export async function downloadLanguage(
       i18n.t('transcripts:download.scheduled', { language: name })
     )
   }
-  await retryMissingTranscripts(core.database)
+  await retryMissingTranscripts(core.database, 'model-missing')
 }
 
 /** Null follows the phone's language. */
 export async function setDefaultLanguage(core: AppCore, languageTag: string | null): Promise<void> {
   await core.settings.updateSettings({ transcriptLanguageTag: languageTag })
-  await retryMissingTranscripts(core.database)
+  await retryMissingTranscripts(core.database, 'model-missing')
+  await retryMissingTranscripts(core.database, 'unsupported-language')
 }
