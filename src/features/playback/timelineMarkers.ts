@@ -1,6 +1,6 @@
+import type { TFunction } from 'i18next'
 import type { Marker } from '@/features/recordings/markers'
 import { mapToEditedTime, type Timeline } from '@/features/timeline/timeline'
-import { i18n } from '@/i18n'
 
 export interface TimelineMarker extends Marker {
   editedTimeMs: number
@@ -9,11 +9,15 @@ export interface TimelineMarker extends Marker {
 }
 
 /** A marker inside a cut appears at the join. */
-export function mapMarkersToTimeline(markers: Marker[], timeline: Timeline): TimelineMarker[] {
+export function mapMarkersToTimeline(
+  markers: Marker[],
+  timeline: Timeline,
+  t: TFunction<'detail'>
+): TimelineMarker[] {
   return markers.map((marker, index) => ({
     ...marker,
     editedTimeMs: mapToEditedTime(timeline, marker.atMs),
-    name: marker.label || i18n.t('detail:markers.defaultLabel', { number: index + 1 }),
+    name: marker.label || t('markers.defaultLabel', { number: index + 1 }),
   }))
 }
 

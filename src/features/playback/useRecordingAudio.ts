@@ -6,6 +6,7 @@ import { useProfileOrDefault } from '@/features/profiles/useProfiles'
 import type { Recording } from '@/features/recordings/recording'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import type { Timeline } from '@/features/timeline/timeline'
+import { hasErrorCode } from '@/services/serviceError'
 import { logError } from '@/utils/logError'
 import type { Player } from './Player'
 import { createRecordingSource } from './recordingSource'
@@ -19,6 +20,8 @@ export interface RecordingAudioState {
   originalError: unknown
   /** Why a render that had finished could not be rebuilt. */
   enhancedError: unknown
+  /** The progress of rebuilding a finished render that the system purged; otherwise null. */
+  rebuildFraction: number | null
   /** Loads again whatever failed, and renders again. */
   retryLoading(): Promise<void>
 }
@@ -47,12 +50,15 @@ export function useRecordingAudio(
   const { id, title } = recording
   const { data: profile } = useProfileOrDefault(recording.profileId)
   const [attemptCount, setAttemptCount] = useState(0)
+  const [reloadsAnalysis, setReloadsAnalysis] = useState(false)
   usePrioritizedRender(recording)
 
   // The analysis is separate because it needs free space, which playback must not.
   const sourceKey = `${id} ${attemptCount}`
   const original = useLease(sourceKey, (options) => acquireSourcePcm(runtime, id, options))
-  const source = useLease(sourceKey, (options) => acquireSourceAudio(runtime, id, options))
+  const source = useLease(`${sourceKey} ${reloadsAnalysis}`, (options) =>
+    acquireSourceAudio(runtime, id, options)
+  )
   const renderKey =
     recording.enhanceState === 'ready' && profile
       ? JSON.stringify([sourceKey, recording.edits, profile.settings])
@@ -73,18 +79,25 @@ export function useRecordingAudio(
     )
   }, [runtime, player, title, timeline, originalPcm, enhancedAudio])
 
-  // A render needs the same files, so its success means that they can be loaded now.
-  const [hasReloaded, setHasReloaded] = useState(false)
-  if (source.error && enhancedAudio && !hasReloaded) {
-    setHasReloaded(true)
-    setAttemptCount(attemptCount + 1)
-  }
+  // A render needs the analysis too, so after one succeeds the waveform can load.
+  if (source.error && enhancedAudio && !reloadsAnalysis) setReloadsAnalysis(true)
+
+  // The system can purge a cache file while it is leased.
+  useEffect(
+    () =>
+      player.state.subscribe(({ error }, previousState) => {
+        if (error === previousState.error || !hasErrorCode(error, 'file-not-found')) return
+        setAttemptCount((count) => count + 1)
+      }),
+    [player]
+  )
 
   return {
     analysisPath: source.value?.analysis.path ?? null,
     isAnalyzing: !source.value && !source.error,
     originalError: original.error,
     enhancedError: enhanced.error,
+    rebuildFraction: enhanced.fraction,
     async retryLoading() {
       if (original.error || player.state.getState().error) setAttemptCount(attemptCount + 1)
       await requestRender(runtime, id)

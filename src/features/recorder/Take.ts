@@ -1,7 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla'
 import { resolveDataPath } from '@/features/files/originalFiles'
 import { MIN_MARKER_INTERVAL_MS } from '@/features/playback/timelineMarkers'
-import { MAX_DURATION_MS } from '@/features/recordings/limits'
 import type { AppCore } from '@/features/runtime/appCore'
 import { i18n } from '@/i18n'
 import type { CaptureEvent, CaptureSession } from '@/services/audioCapture'
@@ -17,9 +16,10 @@ import { isStorageExhausted } from './storageLimits'
 const KEPT_PEAK_COUNT = 160
 const STORAGE_CHECK_INTERVAL_MS = 5000
 /** Audio keeps arriving while the microphone closes, and must still fit the limit. */
-const STOP_DURATION_MS = MAX_DURATION_MS - 2000
+const STOP_MARGIN_MS = 2000
 
-interface TakeListener {
+interface TakeOptions {
+  maxDurationMs: number
   onEvent(event: CaptureEvent): void
   onLimitReached(reason: AutomaticStopReason): void
 }
@@ -34,7 +34,7 @@ export class Take {
     private readonly core: AppCore,
     readonly capture: Capture,
     private readonly meter: StoreApi<MeterState>,
-    private readonly listener: TakeListener
+    private readonly options: TakeOptions
   ) {}
 
   async open(): Promise<void> {
@@ -42,7 +42,7 @@ export class Take {
       this.session = await openMicrophone(this.core, {
         outputPath: resolveDataPath(this.core.fileSystem, this.capture.path),
         onSamples: (samples) => this.handleSamples(samples),
-        onEvent: this.listener.onEvent,
+        onEvent: this.options.onEvent,
       })
     } catch (error) {
       await discardCapture(this.core, this.capture).catch(logError)
@@ -105,11 +105,13 @@ export class Take {
     const peaks = [...this.meter.getState().peaks.slice(1 - KEPT_PEAK_COUNT), findPeak(samples)]
     this.meter.setState({ elapsedMs, peaks, rating: rateLevel(peaks) })
 
-    if (elapsedMs >= STOP_DURATION_MS) this.listener.onLimitReached('duration')
+    if (elapsedMs >= this.options.maxDurationMs - STOP_MARGIN_MS) {
+      this.options.onLimitReached('duration')
+    }
     if (elapsedMs < this.nextStorageCheckMs) return
     this.nextStorageCheckMs = elapsedMs + STORAGE_CHECK_INTERVAL_MS
     isStorageExhausted(this.core).then((isExhausted) => {
-      if (isExhausted && this.session) this.listener.onLimitReached('storage')
+      if (isExhausted && this.session) this.options.onLimitReached('storage')
     }, logError)
   }
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { UserFacingError } from '@/features/errors/userFacingError'
+import { MAX_DURATION_MS } from '@/features/recordings/limits'
 import type { AppCore } from '@/features/runtime/appCore'
 import { i18n } from '@/i18n'
 import type { CaptureEvent } from '@/services/audioCapture'
@@ -32,7 +33,10 @@ export class Recorder {
   private take: Take | null = null
   private unsubscribeFromInputs: Unsubscribe | null = null
 
-  constructor(private readonly core: AppCore) {}
+  constructor(
+    private readonly core: AppCore,
+    private readonly maxDurationMs: number
+  ) {}
 
   /** Called once at launch, and awaited before the first screen. */
   async start(): Promise<void> {
@@ -85,7 +89,7 @@ export class Recorder {
     await this.take?.addMarker('')
   }
 
-  /** Returns the id of the new recording, or null when there is none. */
+  /** Returns the id of the recording that the latest take became, if any. */
   async stopRecording(reason?: AutomaticStopReason): Promise<string | null> {
     await this.runAction(() => this.saveTake(reason))
     return this.state.getState().savedRecordingId
@@ -98,8 +102,8 @@ export class Recorder {
     await this.runAction(async () => {
       // The take may have stopped and been saved while the alert was open.
       const take = isMicrophoneOpen(this.status) ? this.take : null
-      this.finishTake()
       await take?.close()
+      this.finishTake()
       if (take) await discardCapture(this.core, take.capture)
     })
     return true
@@ -141,6 +145,7 @@ export class Recorder {
 
   private async openTake(): Promise<void> {
     const take = new Take(this.core, await createCapture(this.core), this.meter, {
+      maxDurationMs: this.maxDurationMs,
       onEvent: (event) => this.handleEvent(event),
       onLimitReached: (reason) => void this.stopRecording(reason),
     })
@@ -232,6 +237,6 @@ export class Recorder {
   }
 }
 
-export function createRecorder(core: AppCore): Recorder {
-  return new Recorder(core)
+export function createRecorder(core: AppCore, maxDurationMs = MAX_DURATION_MS): Recorder {
+  return new Recorder(core, maxDurationMs)
 }

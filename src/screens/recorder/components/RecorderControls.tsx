@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { announce, AppText, BottomBar, Button, IconButton } from '@/components'
 import { ProfileTile } from '@/features/profiles/ProfileTile'
 import { useDefaultProfile } from '@/features/profiles/useProfiles'
@@ -9,6 +9,10 @@ import { useRecorderState } from '@/features/recorder/useRecorder'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { formatSpokenDuration } from '@/i18n/format'
 import { MAX_BAR_TEXT_SCALE, spacing } from '@/theme'
+
+const BUTTON_HEIGHT = 56
+const MAX_BUTTON_TEXT_SCALE = 1.15
+const MIN_WIDTH_FOR_ICONS = 375
 
 function DefaultProfileLabel(): ReactElement {
   const { t } = useTranslation('recorder')
@@ -42,6 +46,9 @@ function TakeButtons(): ReactElement {
   const status = useRecorderState((state) => state.status)
   const isPaused = status === 'paused'
   const isDisabled = !isMicrophoneOpen(status)
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
+  const pauseIcon = isPaused ? 'record' : 'pause-filled'
+  const buttonStyle = [styles.button, isWide && styles.equalButton]
 
   function addMarker(): void {
     void recorder.addMarker()
@@ -62,21 +69,21 @@ function TakeButtons(): ReactElement {
       />
       <Button
         label={isPaused ? t('resume') : t('common:pause')}
-        icon={isPaused ? 'record' : 'pause-filled'}
+        icon={isWide ? pauseIcon : undefined}
         variant={isPaused ? 'redTonal' : 'neutral'}
         maxTextScale={MAX_BUTTON_TEXT_SCALE}
         isDisabled={isDisabled}
         onPress={() => (isPaused ? recorder.resumeRecording() : recorder.pauseRecording())}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         label={t('common:stop')}
-        icon="stop-filled"
+        icon={isWide ? 'stop-filled' : undefined}
         variant="red"
         maxTextScale={MAX_BUTTON_TEXT_SCALE}
         isLoading={status === 'saving'}
         onPress={() => recorder.stopRecording()}
-        style={styles.button}
+        style={buttonStyle}
       />
     </View>
   )
@@ -99,7 +106,7 @@ export function RecorderControls(): ReactElement {
         variant="redTonal"
         isLoading={status === 'starting'}
         onPress={() => recorder.startRecording()}
-        style={styles.wideButton}
+        style={styles.recordButton}
       />
     )
   }
@@ -111,9 +118,6 @@ export function RecorderControls(): ReactElement {
     </BottomBar>
   )
 }
-
-const BUTTON_HEIGHT = 56
-const MAX_BUTTON_TEXT_SCALE = 1.2
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.lg },
@@ -128,5 +132,6 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 10 },
   // A longer label widens its button instead of wrapping.
   button: { flexGrow: 1, flexShrink: 1 },
-  wideButton: { minHeight: BUTTON_HEIGHT },
+  equalButton: { minWidth: '36%' },
+  recordButton: { minHeight: BUTTON_HEIGHT },
 })

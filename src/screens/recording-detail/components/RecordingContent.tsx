@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Screen } from '@/components'
 import { mapMarkersToTimeline } from '@/features/playback/timelineMarkers'
@@ -25,12 +26,13 @@ interface RecordingContentProps {
 }
 
 export function RecordingContent({ recording, parameters }: RecordingContentProps): ReactElement {
+  const { t } = useTranslation('detail')
   const navigation = useNavigation()
   const player = usePlayer()
   const { durationMs, edits } = recording
   const timeline = useMemo(() => buildTimeline(durationMs, edits), [durationMs, edits])
   const audio = useRecordingAudio(recording, timeline, player)
-  const markers = mapMarkersToTimeline(useMarkers(recording.id).data ?? [], timeline)
+  const markers = mapMarkersToTimeline(useMarkers(recording.id).data ?? [], timeline, t)
 
   // Runs for each navigation to the screen, but not when a later edit changes the timeline.
   const seekToSourceTime = useEffectEvent((sourceTimeMs: number) =>

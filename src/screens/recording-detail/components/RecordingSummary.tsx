@@ -8,15 +8,10 @@ import type { Recording } from '@/features/recordings/recording'
 import { useRecording } from '@/features/recordings/useRecording'
 import { useNowMs } from '@/features/runtime/useNowMs'
 import { useSetting } from '@/features/settings/useSetting'
+import { SyncStateLabel } from '@/features/sync/SyncStateLabel'
 import { formatDayAndTime, formatDuration } from '@/i18n/format'
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme'
 import { RenameDialog } from './RenameDialog'
-
-const SYNC_BADGES = {
-  uploading: { icon: 'cloud-upload', tone: 'neutral' },
-  synced: { icon: 'cloud-check', tone: 'neutral' },
-  error: { icon: 'cloud-alert', tone: 'warning' },
-} as const
 
 /** Shows nothing once the source has been erased. */
 function SourceLink({ recordingId }: { recordingId: string }): ReactElement | null {
@@ -47,7 +42,7 @@ function SourceLink({ recordingId }: { recordingId: string }): ReactElement | nu
 export function RecordingSummary({ recording }: { recording: Recording }): ReactElement {
   const { t } = useTranslation(['detail', 'library'])
   const collections = useCollections()
-  const syncState = useSetting('isSyncEnabled') ? recording.syncState : 'local'
+  const isSyncEnabled = useSetting('isSyncEnabled')
   const [isRenaming, setIsRenaming] = useState(false)
   const tags = collections.filter(({ id }) => recording.tagIds.includes(id))
   const locationNames = [recording.projectId, recording.folderId].flatMap(
@@ -73,15 +68,13 @@ export function RecordingSummary({ recording }: { recording: Recording }): React
           {facts.join(' • ')}
         </AppText>
       </AppPressable>
-      {(recording.isSynthesized || tags.length > 0 || syncState !== 'local') && (
+      {(recording.isSynthesized || tags.length > 0 || isSyncEnabled) && (
         <View style={styles.badges}>
           {recording.isSynthesized && <Badge icon="bot" label={t('library:synthesized')} />}
           {tags.map(({ id, name }) => (
             <Badge key={id} icon="tag" tone="neutral" label={name} style={styles.tag} />
           ))}
-          {syncState !== 'local' && (
-            <Badge {...SYNC_BADGES[syncState]} label={t(`sync.${syncState}`)} />
-          )}
+          <SyncStateLabel syncState={recording.syncState} />
         </View>
       )}
       {recording.isSynthesized && recording.sourceRecordingId && (

@@ -15,7 +15,10 @@ interface EnhancementStatusProps {
 
 const captionProps = { variant: 'caption', maxScale: MAX_BAR_TEXT_SCALE, align: 'center' } as const
 
-function RenderProgress({ recording }: Pick<EnhancementStatusProps, 'recording'>): ReactElement {
+function RenderProgress({
+  recording,
+  audio,
+}: Omit<EnhancementStatusProps, 'hasEnhanced'>): ReactElement {
   const { t } = useTranslation('playback')
   const fraction = useJobProgress('render', recording.id)
   return (
@@ -24,7 +27,7 @@ function RenderProgress({ recording }: Pick<EnhancementStatusProps, 'recording'>
         {t('enhancing')}
       </AppText>
       <View style={styles.bar}>
-        <ProgressBar label={t('enhancing')} fraction={fraction ?? 0} />
+        <ProgressBar label={t('enhancing')} fraction={fraction ?? audio.rebuildFraction ?? 0} />
       </View>
     </View>
   )
@@ -37,7 +40,8 @@ export function EnhancementStatus({
 }: EnhancementStatusProps): ReactElement | null {
   const { t } = useTranslation('playback')
   const { enhanceState, enhanceErrorCode } = recording
-  const isRendering = enhanceState !== 'ready' && enhanceErrorCode === null
+  const isRendering =
+    (enhanceState !== 'ready' && enhanceErrorCode === null) || audio.rebuildFraction !== null
   const hasShownProgress = useRef(false)
 
   useEffect(() => {
@@ -46,7 +50,7 @@ export function EnhancementStatus({
   }, [isRendering, hasEnhanced, t])
 
   if (audio.originalError) return null
-  if (isRendering) return <RenderProgress recording={recording} />
+  if (isRendering) return <RenderProgress recording={recording} audio={audio} />
   const hasFailed = enhanceErrorCode !== null || audio.enhancedError !== null
   if (!hasEnhanced && !hasFailed) return null
   return (

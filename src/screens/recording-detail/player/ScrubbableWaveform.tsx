@@ -15,7 +15,7 @@ import { usePeaks } from '@/features/playback/usePeaks'
 import { usePlayhead } from '@/features/playback/usePlayhead'
 import type { RecordingAudioState } from '@/features/playback/useRecordingAudio'
 import type { Timeline } from '@/features/timeline/timeline'
-import { radii } from '@/theme'
+import { radii, spacing } from '@/theme'
 import { clamp } from '@/utils/clamp'
 
 const HEIGHT = 80
@@ -113,6 +113,6 @@ export function ScrubbableWaveform({
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'center', height: HEIGHT },
+  container: { justifyContent: 'center', height: HEIGHT, marginTop: spacing.xs },
   marker: { position: 'absolute', top: -MARKER_SIZE / 2, pointerEvents: 'none' },
 })
