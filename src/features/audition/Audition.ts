@@ -15,7 +15,8 @@ import { createSampleRenderer, type SampleRenderer } from './sampleRenderer'
 const MIN_SAMPLE_DURATION_MS = 500
 
 export interface AuditionState {
-  phase: 'empty' | 'recording' | 'preparing' | 'ready'
+  /** `starting` covers the permission prompt and opening the microphone. */
+  phase: 'empty' | 'starting' | 'recording' | 'preparing' | 'ready'
   recordedMs: number
   /** The peak of each block of the sentence being recorded, from 0 to 1. */
   recordedPeaks: number[]
@@ -59,7 +60,7 @@ export class Audition {
 
   /** Resolves when the sentence plays: after `stopRecording`, or at the limit of 15 s. */
   recordSentence(): Promise<void> {
-    return this.loadSample(async (signal) => {
+    return this.loadSample('starting', async (signal) => {
       const capture = await startMemoryCapture(this.core, {
         maxDurationMs: MAX_SAMPLE_DURATION_MS,
         onProgress: ({ elapsedMs, peak }) => {
@@ -85,7 +86,7 @@ export class Audition {
   }
 
   loadLatestRecording(): Promise<void> {
-    return this.loadSample((signal) => readLatestSample(this.core, { signal }))
+    return this.loadSample('preparing', (signal) => readLatestSample(this.core, { signal }))
   }
 
   /** For when the editor leaves the screen: keeps a finished sample, and drops an unfinished one. */
@@ -107,13 +108,14 @@ export class Audition {
   }
 
   private async loadSample(
+    initialPhase: 'starting' | 'preparing',
     readSamples: (signal: AbortSignal) => Promise<Float32Array>
   ): Promise<void> {
     const { phase } = this.state.getState()
-    if (phase === 'recording' || phase === 'preparing') return
+    if (phase !== 'empty' && phase !== 'ready') return
     this.discardSample()
     const { signal } = this.controller
-    this.state.setState({ phase: 'preparing' })
+    this.state.setState({ phase: initialPhase })
     try {
       const samples = await readSamples(signal)
       throwIfAborted(signal)

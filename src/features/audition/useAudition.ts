@@ -16,8 +16,8 @@ export function useAudition(settings: SoundSettings): Audition {
     () =>
       runtime.appLifecycle.subscribeToForeground((isInForeground) => {
         // Android reports its permission prompt as the background, and that must not cancel.
-        const isPreparing = audition.state.getState().phase === 'preparing'
-        if (!isInForeground && !isPreparing) audition.suspend()
+        const isStarting = audition.state.getState().phase === 'starting'
+        if (!isInForeground && !isStarting) audition.suspend()
       }),
     [audition, runtime]
   )

@@ -93,17 +93,9 @@ export function createPurchaseManager(core: AppCore): PurchaseManager {
   }
 
   async function refreshEntitlement(): Promise<void> {
-    const initialStatus = status.getState()
-    try {
-      const isPending = (await reconcileEntitlement())?.state === 'pending'
-      // No event reports a declined payment, or one that was pending before this launch.
-      const isAtRest = initialStatus === 'idle' || initialStatus === 'pending'
-      if (isAtRest && status.getState() === initialStatus) {
-        status.setState(isPending ? 'pending' : 'idle')
-      }
-    } catch {
-      // The store is unreachable, so the cached entitlement stands.
-    }
+    // While the store is unreachable, the cached entitlement stands.
+    const purchase = await reconcileEntitlement().catch(() => null)
+    if (purchase?.state === 'pending' && status.getState() === 'idle') status.setState('pending')
   }
 
   /** Runs one request of the user. `request` resolves to its outcome, or to null if an event brings it. */

@@ -20,12 +20,11 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   const isJustUnlocked = isPro && (status === 'purchased' || status === 'restored')
   const ownerTitle = isJustUnlocked ? t(`owned.${status}`) : t('owned.title')
 
-  useEffect(
-    () => () => {
-      if (purchaseManager.status.getState() !== 'pending') purchaseManager.resetStatus()
-    },
-    [purchaseManager]
-  )
+  useEffect(() => {
+    purchaseManager.resetStatus()
+    void purchaseManager.refreshEntitlement()
+    return purchaseManager.resetStatus
+  }, [purchaseManager])
 
   useEffect(() => {
     if (!isJustUnlocked) return

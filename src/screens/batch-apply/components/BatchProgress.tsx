@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import type { ReactElement } from 'react'
+import { useEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, EmptyState, ErrorState, FloatingCard, Screen, SkeletonRows } from '@/components'
@@ -10,6 +10,7 @@ import { describeError } from '@/features/errors/userFacingError'
 import { ItemSeparator } from '@/features/library/ItemSeparator'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { spacing } from '@/theme'
+import { logError } from '@/utils/logError'
 import { BatchItemRow } from './BatchItemRow'
 import { BatchSummary } from './BatchSummary'
 
@@ -24,6 +25,15 @@ export function BatchProgress({ header, onClose }: BatchProgressProps): ReactEle
   const { runAction } = useProGate()
   const { data: batch, error, isFetching, refetch } = useBatch()
   const { items, loadMoreItems } = useBatchItems()
+  const isDismissedRef = useRef(false)
+
+  // Dismissing waits for the unmount, so that the list stays while the screen slides away.
+  useEffect(
+    () => () => {
+      if (isDismissedRef.current) dismissBatch(runtime).catch(logError)
+    },
+    [runtime]
+  )
 
   function renderPlaceholder(): ReactElement {
     if (error) return <ErrorState message={describeError(error)} onRetry={refetch} />
@@ -39,9 +49,10 @@ export function BatchProgress({ header, onClose }: BatchProgressProps): ReactEle
     )
   }
 
-  function closeBatch(): Promise<void> {
+  function closeBatch(): void {
+    if (isDismissedRef.current) return
+    isDismissedRef.current = true
     onClose()
-    return dismissBatch(runtime)
   }
 
   const canRetry = !batch.isRunning && batch.failedCount > 0
@@ -68,7 +79,7 @@ export function BatchProgress({ header, onClose }: BatchProgressProps): ReactEle
             <Button
               label={t('common:done')}
               variant={canRetry ? 'neutral' : 'primary'}
-              onPress={() => runAction(closeBatch)}
+              onPress={closeBatch}
             />
           )}
         </FloatingCard>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText, Icon, IconTile } from '@/components'
+import { AppText, IconTile } from '@/components'
 import { PRESETS } from '@/features/presets/presets'
 import { spacing } from '@/theme'
 
@@ -20,7 +20,7 @@ export function ProFeatureList({ isUnlocked }: { isUnlocked: boolean }): ReactEl
     <View style={styles.list}>
       {FEATURES.map(({ key, icon }) => (
         <View key={key} accessible style={styles.row}>
-          <IconTile icon={icon} size={40} />
+          <IconTile icon={icon} size={40} isSolid={isUnlocked} />
           <View style={styles.text}>
             <AppText weight="semibold">
               {t(`features.${key}.title`, { presetCount: PRESETS.length })}
@@ -29,7 +29,6 @@ export function ProFeatureList({ isUnlocked }: { isUnlocked: boolean }): ReactEl
               {t(`features.${key}.description`)}
             </AppText>
           </View>
-          {isUnlocked && <Icon name="circle-check" color="good" />}
         </View>
       ))}
     </View>

@@ -73,12 +73,15 @@ export function AuditionCard({ audition, children }: AuditionCardProps): ReactEl
   const phase = useStore(audition.state, (state) => state.phase)
   const sampleError = useStore(audition.state, (state) => state.error)
   const playbackError = usePlayerState(audition.player, (state) => state.error)
+  const isWithoutSample = phase === 'empty' || phase === 'starting'
+  const isBusy = phase === 'starting' || phase === 'preparing'
   const error = phase === 'ready' ? playbackError : sampleError
 
   return (
     <FloatingCard direction="column" style={styles.card}>
-      {children}
-      {error !== null && (
+      {error === null ? (
+        children
+      ) : (
         <Banner
           message={describeError(error)}
           actionLabel={t('common:openSettings')}
@@ -87,7 +90,7 @@ export function AuditionCard({ audition, children }: AuditionCardProps): ReactEl
           style={styles.banner}
         />
       )}
-      {phase === 'empty' && error === null && !children && <StatusText text={t('audition.hint')} />}
+      {isWithoutSample && error === null && !children && <StatusText text={t('audition.hint')} />}
       {phase === 'ready' && <PlaybackControls player={audition.player} />}
       {phase === 'preparing' && (
         <View style={[styles.row, styles.preparing]}>
@@ -112,7 +115,7 @@ export function AuditionCard({ audition, children }: AuditionCardProps): ReactEl
             variant="redTonal"
             size="small"
             maxTextScale={MAX_BAR_TEXT_SCALE}
-            isDisabled={phase === 'preparing'}
+            isDisabled={isBusy}
             onPress={() => void audition.recordSentence()}
             style={styles.button}
           />
@@ -121,7 +124,7 @@ export function AuditionCard({ audition, children }: AuditionCardProps): ReactEl
             variant="neutral"
             size="small"
             maxTextScale={MAX_BAR_TEXT_SCALE}
-            isDisabled={phase === 'preparing'}
+            isDisabled={isBusy}
             onPress={() => void audition.loadLatestRecording()}
             style={styles.button}
           />

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { AppPressable, AppText, Button, ProBadge } from '@/components'
@@ -15,7 +15,11 @@ interface PresetPickerProps {
   onChange: (presetId: string) => void
 }
 
-export function PresetPicker({ presetId, onChange }: PresetPickerProps): ReactElement {
+/** Memoized, so that dragging a slider does not render the tiles. */
+export const PresetPicker = memo(function PresetPicker({
+  presetId,
+  onChange,
+}: PresetPickerProps): ReactElement {
   const { t } = useTranslation('profiles')
   const styles = useStyles()
   const { motionDurationMs } = useTheme()
@@ -83,13 +87,13 @@ export function PresetPicker({ presetId, onChange }: PresetPickerProps): ReactEl
       />
     </View>
   )
-}
+})
 
 const useStyles = createThemedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1 },
-  strip: { marginHorizontal: -SCREEN_MARGIN, marginTop: -spacing.xs },
-  tiles: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: 6, paddingBottom: 2 },
+  strip: { marginHorizontal: -SCREEN_MARGIN, marginTop: -6 },
+  tiles: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 2 },
   tile: {
     alignItems: 'center',
     gap: 6,
@@ -101,5 +105,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // The thicker border takes its width from the padding, so the tile keeps its size.
   selectedTile: { padding: 8, borderWidth: 2, borderColor: colors.accent },
-  badge: { position: 'absolute', top: -6, left: 6 },
+  badge: { position: 'absolute', top: -8, left: 6 },
 }))

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactElement } from 'react'
+import { useCallback, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, Screen, ScreenHeader, useToast } from '@/components'
@@ -42,9 +42,12 @@ export function ProfileForm({ profile, summary }: ProfileFormProps): ReactElemen
   const isProfileLocked = !isPro && (summary?.isLocked ?? true)
   const needsPro = isProfileLocked || (!isPro && !isFreeEligible(settings))
 
-  function updateSettings(changes: Partial<SoundSettings>): void {
+  const updateSettings = useCallback((changes: Partial<SoundSettings>) => {
     setDraft((current) => ({ ...current, settings: { ...current.settings, ...changes } }))
-  }
+  }, [])
+  const selectPreset = useCallback((presetId: string) => {
+    setDraft((current) => changePreset(current, presetId))
+  }, [])
 
   function resetSliders(): void {
     updateSettings(defaultSettings)
@@ -95,10 +98,7 @@ export function ProfileForm({ profile, summary }: ProfileFormProps): ReactElemen
         </AuditionCard>
       }
     >
-      <PresetPicker
-        presetId={settings.presetId}
-        onChange={(presetId) => setDraft((current) => changePreset(current, presetId))}
-      />
+      <PresetPicker presetId={settings.presetId} onChange={selectPreset} />
       <SoundControls settings={settings} onChange={updateSettings} />
       <Button
         label={t('editor.reset')}

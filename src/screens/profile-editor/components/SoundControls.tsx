@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText, Card, ProBadge, SectionTitle, Separator, Slider } from '@/components'
+import { AppText, Card, ProBadge, RowGroup, SectionTitle } from '@/components'
 import { useIsPro } from '@/features/billing/useIsPro'
 import type { SoundSettings } from '@/features/presets/soundSettings'
 import { ADVANCED_SETTING_NAMES } from '@/features/profiles/freeTier'
@@ -9,11 +9,12 @@ import { applyReferenceSpectrum } from '@/features/profiles/referenceSpectrum'
 import { ToneCurve } from '@/features/profiles/ToneCurve'
 import { spacing } from '@/theme'
 import { MatchVoiceRow } from './MatchVoiceRow'
+import { SettingSlider } from './SettingSlider'
 
 const TONE_SETTING_NAMES = ['warmth', 'clarity', 'presence', 'body', 'room'] as const
 const FREQUENCY_LABEL_KEYS = ['editor.low', 'editor.mid', 'editor.high'] as const
 
-type SliderName = Exclude<keyof SoundSettings, 'presetId' | 'intensity' | 'referenceSpectrum'>
+type OffsetName = (typeof TONE_SETTING_NAMES)[number] | (typeof ADVANCED_SETTING_NAMES)[number]
 
 interface SoundControlsProps {
   settings: SoundSettings
@@ -21,25 +22,38 @@ interface SoundControlsProps {
 }
 
 export function SoundControls({ settings, onChange }: SoundControlsProps): ReactElement {
-  const { t } = useTranslation('profiles')
+  const { t } = useTranslation(['profiles', 'common'])
   const isPro = useIsPro()
 
-  function renderSlider(name: SliderName, origin: 'start' | 'center'): ReactElement {
+  function renderOffsetSlider(name: OffsetName): ReactElement {
     return (
-      <Slider
+      <SettingSlider
         key={name}
-        label={t(`settings.${name}`)}
-        origin={origin}
+        name={name}
+        origin="center"
         value={settings[name]}
         minimumLabel={t(`sliderEnds.${name}.minimum`)}
         maximumLabel={t(`sliderEnds.${name}.maximum`)}
-        onChange={(value) => onChange({ [name]: value })}
+        onChange={onChange}
       />
     )
   }
 
-  function renderProTitle(title: string): ReactElement {
-    return <SectionTitle title={title} trailing={!isPro && <ProBadge />} style={styles.title} />
+  function renderCleanUpSlider(name: 'noiseRemoval' | 'tuning'): ReactElement {
+    return (
+      <View style={styles.cleanUpSlider}>
+        <SettingSlider
+          name={name}
+          value={settings[name]}
+          valueText={settings[name] === 0 ? t('common:off') : undefined}
+          isLocked={!isPro}
+          onChange={onChange}
+        />
+        <AppText variant="section" weight="regular" color="textSecondary">
+          {t(`editor.${name}Description`)}
+        </AppText>
+      </View>
+    )
   }
 
   return (
@@ -53,41 +67,26 @@ export function SoundControls({ settings, onChange }: SoundControlsProps): React
             </AppText>
           ))}
         </View>
-        <Slider
-          label={t('settings.intensity')}
-          value={settings.intensity}
-          onChange={(intensity) => onChange({ intensity })}
-        />
+        <SettingSlider name="intensity" value={settings.intensity} onChange={onChange} />
       </Card>
-      <Card style={styles.card}>
-        {TONE_SETTING_NAMES.map((name) => renderSlider(name, 'center'))}
-      </Card>
+      <Card style={styles.card}>{TONE_SETTING_NAMES.map(renderOffsetSlider)}</Card>
 
-      {renderProTitle(t('editor.cleanUp'))}
-      <Card style={styles.card}>
-        {renderSlider('noiseRemoval', 'start')}
-        <AppText variant="section" weight="regular" color="textSecondary">
-          {t('editor.noiseRemovalDescription')}
-        </AppText>
-      </Card>
-      <Card style={styles.tuningCard}>
-        <View style={[styles.card, styles.tuningSlider]}>
-          {renderSlider('tuning', 'start')}
-          <AppText variant="section" weight="regular" color="textSecondary">
-            {t('editor.tuningDescription')}
-          </AppText>
-        </View>
-        <Separator style={styles.separator} />
+      <SectionTitle title={t('editor.cleanUp')} style={styles.title} />
+      <RowGroup>
+        {renderCleanUpSlider('noiseRemoval')}
+        {renderCleanUpSlider('tuning')}
         <MatchVoiceRow
           hasReference={settings.referenceSpectrum !== null}
           onChange={(spectrum) => onChange(applyReferenceSpectrum(settings, spectrum))}
         />
-      </Card>
+      </RowGroup>
 
-      {renderProTitle(t('editor.advanced'))}
-      <Card style={styles.card}>
-        {ADVANCED_SETTING_NAMES.map((name) => renderSlider(name, 'center'))}
-      </Card>
+      <SectionTitle
+        title={t('editor.advanced')}
+        trailing={!isPro && <ProBadge />}
+        style={styles.title}
+      />
+      <Card style={styles.card}>{ADVANCED_SETTING_NAMES.map(renderOffsetSlider)}</Card>
     </>
   )
 }
@@ -97,7 +96,5 @@ const styles = StyleSheet.create({
   frequencyLabels: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: 6 },
   card: { gap: spacing.md },
   title: { paddingTop: 10, paddingBottom: 0 },
-  tuningCard: { padding: 0, overflow: 'hidden' },
-  tuningSlider: { padding: spacing.md },
-  separator: { marginHorizontal: spacing.md },
+  cleanUpSlider: { gap: 6, padding: spacing.md },
 })

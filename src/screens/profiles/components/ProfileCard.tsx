@@ -10,7 +10,6 @@ import {
   IconTile,
   ListRow,
   MenuButton,
-  ProBadge,
   RowGroup,
   useToast,
   type MenuItem,
@@ -24,14 +23,15 @@ import { shareProfile } from '@/features/profiles/profileTransfer'
 import { ToneCurve } from '@/features/profiles/ToneCurve'
 import { duplicateProfile, setDefaultProfile } from '@/features/profiles/updateProfile'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { MIN_TOUCH_SIZE, spacing } from '@/theme'
+import { MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme'
 
 export function ProfileCard({ profile }: { profile: ProfileSummary }): ReactElement {
   const { t } = useTranslation(['profiles', 'common'])
+  const { colors, hasLargeText } = useTheme()
   const runtime = useRuntime()
   const navigation = useNavigation()
   const { showToast } = useToast()
-  const { isPro, runAction } = useProGate()
+  const { isPro, openPaywall, runAction } = useProGate()
   const { id, name, isDefault, isLocked, recordingCount, settings } = profile
 
   async function makeDefault(): Promise<void> {
@@ -53,7 +53,7 @@ export function ProfileCard({ profile }: { profile: ProfileSummary }): ReactElem
     return (
       <RowGroup>
         <ListRow
-          leading={<IconTile icon="triangle-alert" />}
+          leading={<IconTile icon="triangle-alert" color={colors.warningText} />}
           label={name}
           description={t('card.damaged')}
           trailing={
@@ -100,15 +100,12 @@ export function ProfileCard({ profile }: { profile: ProfileSummary }): ReactElem
   return (
     <Card style={styles.card}>
       <AppPressable accessibilityHint={t('card.editHint')} onPress={openEditor} style={styles.body}>
-        <View style={styles.heading}>
+        <View style={hasLargeText ? styles.stackedHeading : styles.heading}>
           <ProfileTile presetId={settings.presetId} />
-          <View style={styles.text}>
-            <View style={styles.nameRow}>
-              <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
-                {name}
-              </AppText>
-              {isLocked && <ProBadge />}
-            </View>
+          <View style={!hasLargeText && styles.text}>
+            <AppText variant="rowTitle" numberOfLines={2}>
+              {name}
+            </AppText>
             <AppText variant="secondary" color="textSecondary">
               {details.join(' • ')}
             </AppText>
@@ -118,13 +115,23 @@ export function ProfileCard({ profile }: { profile: ProfileSummary }): ReactElem
       </AppPressable>
       {/* Siblings of the pressable body, because VoiceOver cannot reach a nested control. */}
       <View style={styles.actions}>
-        <IconButton
-          icon={isDefault ? 'star-filled' : 'star'}
-          color={isDefault ? 'star' : 'textSecondary'}
-          variant="plain"
-          label={t(isDefault ? 'card.isDefault' : 'card.makeDefault', { name })}
-          onPress={() => runAction(makeDefault)}
-        />
+        {isLocked && !isDefault ? (
+          <IconButton
+            icon="lock"
+            color="textSecondary"
+            variant="plain"
+            label={t('card.unlock', { name })}
+            onPress={openPaywall}
+          />
+        ) : (
+          <IconButton
+            icon={isDefault ? 'star-filled' : 'star'}
+            color={isDefault ? 'star' : 'textSecondary'}
+            variant="plain"
+            label={t(isDefault ? 'card.isDefault' : 'card.makeDefault', { name })}
+            onPress={() => runAction(makeDefault)}
+          />
+        )}
         <MenuButton
           variant="plain"
           color="textSecondary"
@@ -146,7 +153,6 @@ const styles = StyleSheet.create({
     paddingRight: 2 * MIN_TOUCH_SIZE - spacing.md,
   },
   text: { flex: 1, alignSelf: 'center' },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
+  stackedHeading: { gap: spacing.sm },
   actions: { position: 'absolute', top: spacing.md, right: 2, flexDirection: 'row' },
 })
