@@ -46,6 +46,7 @@ describe('parseProfileFile', () => {
     ['a truncated file', fileText.slice(0, 90), 'it’s damaged'],
     ['other JSON', '{"name":"package"}', 'This file isn’t a Tonewell profile.'],
     ['a newer version', changeFile({ version: 2, settings: [] }), 'newer version of Tonewell'],
+    ['a quoted version', changeFile({ version: '1' }), 'no valid version number'],
     ['no name', changeFile({ name: undefined }), 'has no name'],
     ['a long name', changeFile({ name: 'a'.repeat(41) }), '1 to 40 characters'],
     ['no settings', changeFile({ settings: null }), 'has no settings'],

@@ -15,7 +15,8 @@ const BYTE_ORDER_MARK = /^\uFEFF/
 /** What a decoder puts in place of bytes that are not UTF-8. */
 const REPLACEMENT_CHARACTER = '\uFFFD'
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) })
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.unknown().optional() })
+const newerVersionSchema = z.int().gt(FORMAT_VERSION)
 const bodySchema = z.object({ name: z.string(), settings: soundSettingsSchema })
 
 export function formatProfileFile({ name, settings }: ProfileDraft): string {
@@ -38,6 +39,15 @@ function parseJson(text: string): unknown {
   } catch (error) {
     throw new UserFacingError(String(error), i18n.t('profiles:file.malformed'))
   }
+}
+
+function checkVersion(version: unknown): void {
+  if (version === FORMAT_VERSION) return
+  const isNewer = newerVersionSchema.safeParse(version).success
+  throw new UserFacingError(
+    `version (${JSON.stringify(version)}) is not the supported version (${FORMAT_VERSION})`,
+    i18n.t(isNewer ? 'profiles:file.newerVersion' : 'profiles:file.invalidVersion')
+  )
 }
 
 function describeIssue(issue: z.core.$ZodIssue): string {
@@ -67,12 +77,7 @@ export function parseProfileFile(text: string): ProfileDraft {
   if (!header.success) {
     throw new UserFacingError(header.error.message, i18n.t('profiles:file.notAProfile'))
   }
-  if (header.data.version > FORMAT_VERSION) {
-    throw new UserFacingError(
-      `version (${header.data.version}) exceeds the supported version (${FORMAT_VERSION})`,
-      i18n.t('profiles:file.newerVersion')
-    )
-  }
+  checkVersion(header.data.version)
 
   const body = bodySchema.safeParse(content, { reportInput: true })
   if (body.success) return { name: parseProfileName(body.data.name), settings: body.data.settings }

@@ -13,8 +13,8 @@ import { areSettingsEqual } from '@/features/profiles/profileRows'
 import type { ProfileSummary } from '@/features/profiles/profileSummaries'
 import { createProfile, saveProfile } from '@/features/profiles/updateProfile'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useLeaveConfirmation } from '@/navigation/useLeaveConfirmation'
 import { MAX_BAR_TEXT_SCALE } from '@/theme'
-import { useLeaveConfirmation } from '../useLeaveConfirmation'
 import { AuditionCard } from './AuditionCard'
 import { PresetPicker } from './PresetPicker'
 import { ProfileNameButton } from './ProfileNameButton'
@@ -37,7 +37,7 @@ export function ProfileForm({ profile, summary }: ProfileFormProps): ReactElemen
   const { settings } = draft
   const audition = useAudition(settings)
   const hasChanges = !areDraftsEqual(draft, profile)
-  const leaveScreen = useLeaveConfirmation(hasChanges)
+  const leaveScreen = useLeaveConfirmation(hasChanges, t('editor.discardMessage'))
   const defaultSettings = createDefaultSettings(settings.presetId)
   const isProfileLocked = !isPro && (summary?.isLocked ?? true)
   const needsPro = isProfileLocked || (!isPro && !isFreeEligible(settings))

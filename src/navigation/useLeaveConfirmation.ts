@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 
 /** Asks before the screen closes with unsaved changes. The returned function closes it unasked. */
-export function useLeaveConfirmation(hasChanges: boolean): () => void {
+export function useLeaveConfirmation(hasChanges: boolean, message: string): () => void {
   const { t } = useTranslation(['profiles', 'common'])
   const { alerts } = useRuntime()
   const navigation = useNavigation()
@@ -15,7 +15,7 @@ export function useLeaveConfirmation(hasChanges: boolean): () => void {
       stateRef.current = 'asking'
       const isDiscarded = await alerts.requestConfirmation({
         title: t('editor.discardTitle'),
-        message: t('editor.discardMessage'),
+        message,
         confirmLabel: t('common:discard'),
         cancelLabel: t('editor.keepEditing'),
         isDestructive: true,
