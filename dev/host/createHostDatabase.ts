@@ -23,7 +23,11 @@ export function createHostDatabase(path: string): HostDatabase {
 
   return {
     async executeQuery(sql, parameters) {
-      return runStatement(sql, parameters)
+      try {
+        return runStatement(sql, parameters)
+      } catch (error) {
+        throw translateNativeError(error)
+      }
     },
     async executeBatch(statements) {
       connection.exec('BEGIN IMMEDIATE')

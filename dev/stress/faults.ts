@@ -1,5 +1,5 @@
-import { execFileSync, type ChildProcess } from 'node:child_process'
-import { readdirSync, rmSync, statfsSync } from 'node:fs'
+import type { ChildProcess } from 'node:child_process'
+import { appendFileSync, readdirSync, rmSync, statfsSync } from 'node:fs'
 import { join } from 'node:path'
 
 export interface FaultTarget {
@@ -26,6 +26,15 @@ export function checkVolumeSize(directory: string): void {
 
 const getFillerPath = ({ rootDirectory }: FaultTarget): string => join(rootDirectory, 'filler')
 
+function fillVolume(fillerPath: string): void {
+  const block = new Uint8Array(16 * 1024 ** 2)
+  try {
+    for (;;) appendFileSync(fillerPath, block)
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ENOSPC') throw error
+  }
+}
+
 export const FAULTS = {
   kill: {
     injectFault: ({ child }) => child.kill('SIGKILL'),
@@ -45,8 +54,7 @@ export const FAULTS = {
   'full-disk': {
     injectFault(target) {
       target.child.kill('SIGSTOP')
-      const { bavail, bsize } = statfsSync(target.rootDirectory)
-      execFileSync('fallocate', ['--length', `${bavail * bsize}`, getFillerPath(target)])
+      fillVolume(getFillerPath(target))
       target.child.kill('SIGCONT')
     },
     expectedErrorCodes: ['disk-full', 'refused'],

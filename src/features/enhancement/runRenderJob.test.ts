@@ -82,6 +82,15 @@ describe('a render', () => {
     })
   })
 
+  it('starts again when the system purges the cache while it runs', async () => {
+    const { app, recordingId } = await startStalledRender()
+
+    rmSync(app.fileSystem.cacheDirectory, { recursive: true })
+    app.controls.setState({ audioProcessor: 'real' })
+
+    expect(await readSettledState(app, recordingId)).toBe('ready')
+  })
+
   it('resumes at the next launch', async () => {
     const { app, recordingId } = await startStalledRender()
 

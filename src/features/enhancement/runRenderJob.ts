@@ -1,3 +1,4 @@
+import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
 import type { Job } from '@/features/jobs/job'
 import { enhanceErrorCodeSchema, type Recording } from '@/features/recordings/recording'
 import type { AppCore } from '@/features/runtime/appCore'
@@ -28,7 +29,9 @@ function writeEnhanceState(
 export async function runRenderJob(core: AppCore, job: Job, options: TaskOptions): Promise<void> {
   await writeEnhanceState(core, job, 'rendering')
   try {
-    const enhancedAudio = await acquireEnhancedAudio(core, job.recordingId, options)
+    const enhancedAudio = await retryAfterPurge(() =>
+      acquireEnhancedAudio(core, job.recordingId, options)
+    )
     enhancedAudio.release()
   } catch (error) {
     if (options.signal?.aborted) {
