@@ -6,8 +6,6 @@ import { describeHostFile } from '@dev/host/ScriptedUser'
 import { startHeadlessApp, type HeadlessApp } from '@dev/host/startHeadlessApp'
 import { grantPro } from '@dev/testing/grantPro'
 import { applySmartTrim } from '@/features/edits/smartTrim'
-import { readSpeechSpectrum } from '@/features/enhancement/derivedAudio'
-import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
 import { describeError } from '@/features/errors/userFacingError'
 import {
   OUTPUT_PROFILES,
@@ -15,10 +13,10 @@ import {
   type OutputProfileId,
 } from '@/features/export/outputProfiles'
 import { writeEnhancedFile } from '@/features/export/writeEnhancedFile'
-import { runWithLease } from '@/features/files/lease'
 import { importFile } from '@/features/import/importFile'
 import { createDefaultSettings, type SoundSettings } from '@/features/presets/soundSettings'
 import { NATURAL_PROFILE_ID } from '@/features/profiles/profile'
+import { measureReferenceSpectrum } from '@/features/profiles/referenceSpectrum'
 import { saveProfile } from '@/features/profiles/updateProfile'
 import type { TaskOptions } from '@/services/task'
 
@@ -42,33 +40,20 @@ async function importPath(app: HeadlessApp, path: string, task: TaskOptions): Pr
   })
 }
 
-async function measureReference(
-  app: HeadlessApp,
-  path: string,
-  task: TaskOptions
-): Promise<number[]> {
-  const recordingId = await importPath(app, path, task)
-  const spectrum = await runWithLease(acquireSourceAudio(app, recordingId, task), (source) =>
-    readSpeechSpectrum(app, source, task)
-  )
-  if (spectrum.speechDurationMs === 0)
-    throw new Error(`--reference-audio (${path}) holds no speech`)
-  return spectrum.speechLevelsDb
-}
-
 async function buildSettings(
   app: HeadlessApp,
   options: EnhanceOptions,
   task: TaskOptions
 ): Promise<SoundSettings> {
   const defaults = createDefaultSettings(options.preset)
-  const { referenceAudio } = options
+  const referenceId =
+    options.referenceAudio && (await importPath(app, options.referenceAudio, task))
   return {
     ...defaults,
     intensity: options.intensity ?? defaults.intensity,
     noiseRemoval: options.noiseRemoval ?? 0,
-    tuning: options.tuning ?? (referenceAudio ? 100 : 0),
-    referenceSpectrum: referenceAudio ? await measureReference(app, referenceAudio, task) : null,
+    tuning: options.tuning ?? (referenceId ? 100 : 0),
+    referenceSpectrum: referenceId ? await measureReferenceSpectrum(app, referenceId, task) : null,
   }
 }
 

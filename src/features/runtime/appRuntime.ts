@@ -13,6 +13,7 @@ import { runEncodeJob } from '@/features/recordings/runEncodeJob'
 import { createSearchIndexer, type SearchIndexer } from '@/features/search/searchIndexer'
 import { runSuggestJob } from '@/features/suggestions/runSuggestJob'
 import { createSyncEngine, type SyncEngine } from '@/features/sync/syncEngine'
+import { retrySpeechJobsOnForeground } from '@/features/transcripts/retryOnForeground'
 import { runTranscribeJob } from '@/features/transcripts/runTranscribeJob'
 import type { Services } from '@/services/services'
 import { logError } from '@/utils/logError'
@@ -57,13 +58,15 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
     transcribe: (job, options) => runTranscribeJob(core, job, options),
     suggest: (job, options) => runSuggestJob(core, job, options),
   })
+  const stopSpeechRetries = retrySpeechJobsOnForeground(core)
   // The user may have freed space while away. Purging also retries the jobs that wait for it.
-  const unsubscribe = core.appLifecycle.subscribeToForeground((isInForeground) => {
+  const stopPurging = core.appLifecycle.subscribeToForeground((isInForeground) => {
     if (isInForeground) purgeExpiredRecordings(core).catch(logError)
   })
 
   async function stop(): Promise<void> {
-    unsubscribe()
+    stopSpeechRetries()
+    stopPurging()
     core.jobQueue.pauseJobs()
     await Promise.all([
       recorder.stop(),
