@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
   },
   title: { flexShrink: 1 },
   preview: { flex: 1 },

@@ -5,7 +5,14 @@ import { AppPressable, AppText, Icon } from '@/components'
 import type { Player } from '@/features/playback/Player'
 import { usePlayerState } from '@/features/playback/usePlayer'
 import { formatDuration } from '@/i18n/format'
-import { createThemedStyles, MAX_BAR_TEXT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/theme'
+import {
+  createThemedStyles,
+  MAX_BAR_TEXT_SCALE,
+  MIN_TOUCH_SIZE,
+  mixColors,
+  radii,
+  spacing,
+} from '@/theme'
 
 interface PlaybackPillProps {
   player: Player
@@ -25,9 +32,16 @@ function PlayToggle({ player }: Pick<PlaybackPillProps, 'player'>): ReactElement
       aria-label={t(isPlaying ? 'pauseAt' : 'playAt', { time })}
       onPress={() => player.togglePlayback()}
       style={styles.action}
+      pressedStyle={styles.pressedAction}
     >
-      <Icon name={isPlaying ? 'pause-filled' : 'play-filled'} size={16} color="accentText" />
-      <AppText variant="secondary" weight="semibold" maxScale={MAX_BAR_TEXT_SCALE} isTabular>
+      <Icon name={isPlaying ? 'pause-filled' : 'play-filled'} size={16} color="onInverse" />
+      <AppText
+        variant="secondary"
+        weight="semibold"
+        color="onInverse"
+        maxScale={MAX_BAR_TEXT_SCALE}
+        isTabular
+      >
         {time}
       </AppText>
     </AppPressable>
@@ -53,12 +67,12 @@ export function PlaybackPill({
       {isPlayerHidden && <PlayToggle player={player} />}
       {isPlayerHidden && canFollow && <View style={styles.divider} />}
       {canFollow && (
-        <AppPressable onPress={onFollow} style={styles.action}>
-          <Icon name="locate-fixed" size={16} color="accentText" />
+        <AppPressable onPress={onFollow} style={styles.action} pressedStyle={styles.pressedAction}>
+          <Icon name="locate-fixed" size={16} color="onInverse" />
           <AppText
             variant="secondary"
             weight="semibold"
-            color="accentText"
+            color="onInverse"
             maxScale={MAX_BAR_TEXT_SCALE}
           >
             {t('follow')}
@@ -75,10 +89,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radii.full,
-    backgroundColor: colors.floating,
+    backgroundColor: colors.inverse,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
   action: {
@@ -89,5 +101,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.full,
   },
-  divider: { width: 1, height: 20, backgroundColor: colors.border },
+  pressedAction: { backgroundColor: mixColors(colors.onInverse, colors.inverse, 0.2) },
+  divider: { width: 1, height: 20, backgroundColor: colors.onInverse, opacity: 0.25 },
 }))

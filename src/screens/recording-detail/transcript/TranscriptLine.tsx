@@ -76,19 +76,21 @@ export const TranscriptLine = memo(function TranscriptLine({
         }
         onPress={() => onAction('seek', line)}
         onLongPress={() => onAction('menu', line)}
-        style={[styles.line, !hasLargeText && styles.row, isActive && styles.activeLine]}
+        style={[styles.line, isActive && styles.activeLine]}
       >
-        <AppText
-          variant="section"
-          color="textSecondary"
-          isTabular
-          style={[styles.time, { minWidth: timeWidth }]}
-        >
-          {time}
-        </AppText>
-        <AppText color={isActive ? 'text' : 'textSecondary'} style={!hasLargeText && styles.text}>
-          {isActive ? renderActiveText(line, wordIndex) : line.text}
-        </AppText>
+        <View style={!hasLargeText && styles.row}>
+          <AppText
+            variant="section"
+            color="textSecondary"
+            isTabular
+            style={[styles.time, { minWidth: timeWidth }]}
+          >
+            {time}
+          </AppText>
+          <AppText color={isActive ? 'text' : 'textSecondary'} style={!hasLargeText && styles.text}>
+            {isActive ? renderActiveText(line, wordIndex) : line.text}
+          </AppText>
+        </View>
       </AppPressable>
     </View>
   )
@@ -99,8 +101,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   chapter: { paddingHorizontal: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
   line: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
+    justifyContent: 'center',
+    padding: spacing.sm,
     borderRadius: 10,
   },
   row: { flexDirection: 'row', gap: spacing.md },
