@@ -77,3 +77,9 @@ export function listParts({ splitTimesMs, durationMs }: Timeline): TimeRange[] {
     endMs: splitTimesMs[index] ?? durationMs,
   }))
 }
+
+/** Returns the index of the part that equals `range`, or −1. A timeline without splits has no parts. */
+export function findPartIndex(timeline: Timeline, { startMs, endMs }: TimeRange): number {
+  if (timeline.splitTimesMs.length === 0) return -1
+  return listParts(timeline).findIndex((part) => part.startMs === startMs && part.endMs === endMs)
+}

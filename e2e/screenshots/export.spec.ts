@@ -1,0 +1,25 @@
+import { openExportSheet, startExport } from '../steps/export'
+import { getRecordingRow } from '../steps/library'
+import { expect, test } from '../support/fixtures'
+
+test('export sheet', async ({ app, page, captureScreen }) => {
+  await app.launch({ seedsSampleLibrary: true })
+  await getRecordingRow(page, 'Sourdough reel, take 3').click()
+  await openExportSheet(page)
+  await page.getByRole('radio', { name: 'Social video' }).click()
+  await page.getByRole('checkbox', { name: 'TXT' }).click()
+  await captureScreen('export')
+
+  await page.getByRole('radio', { name: 'Untouched original' }).click()
+  await captureScreen('export-original')
+
+  await page.getByRole('dialog').getByRole('radio', { name: 'Enhanced' }).click()
+  await app.setControls({ audioProcessor: 'stalled' })
+  await startExport(page)
+  await expect(page.getByRole('progressbar', { name: 'Exporting…' })).toBeVisible()
+  await captureScreen('export-progress')
+
+  await app.setControls({ audioProcessor: 'real' })
+  await app.takeSharedFiles()
+  await captureScreen('export-result')
+})
