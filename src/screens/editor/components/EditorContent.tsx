@@ -17,7 +17,7 @@ import { useErrorToast } from '@/features/errors/useErrorToast'
 import { describeError } from '@/features/errors/userFacingError'
 import { usePlayerState } from '@/features/playback/usePlayer'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { useLeaveConfirmation } from '@/screens/profile-editor/useLeaveConfirmation'
+import { useLeaveConfirmation } from '@/navigation/useLeaveConfirmation'
 import { MAX_BAR_TEXT_SCALE, SCREEN_MARGIN, spacing } from '@/theme'
 import { useEditor, useSessionState } from '../EditorContext'
 import { TranscriptTab } from '../transcript/TranscriptTab'
@@ -34,7 +34,7 @@ export function EditorContent(): ReactElement {
   const audio = useEditorAudio()
   const [tab, setTab] = useState<'waveform' | 'transcript'>('waveform')
   const hasConflict = useSessionState((state) => state.hasConflict)
-  const leaveScreen = useLeaveConfirmation(useSessionState(hasUnsavedEdits))
+  const leaveScreen = useLeaveConfirmation(useSessionState(hasUnsavedEdits), t('discardMessage'))
 
   const notice = useSessionState((state) => state.notice)
   useEffect(() => {
