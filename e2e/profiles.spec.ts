@@ -1,6 +1,6 @@
 import { buildTestDraft } from '@dev/testing/testProfiles'
 import { formatProfileFile } from '@/features/profiles/profileFile'
-import { selectRecordings } from './steps/library'
+import { getRecordingRow, selectRecordings } from './steps/library'
 import {
   buyPro,
   chooseProfileAction,
@@ -147,4 +147,26 @@ test('a batch continues after a restart', async ({ app, page }) => {
 
   await waitForBatch(page, 2)
   await expect(page.getByText('Ready • Warm')).toHaveCount(2)
+})
+
+test('the picker changes the profile of one recording', async ({ app, page }) => {
+  await app.launch({ seedsSampleLibrary: true })
+  await getRecordingRow(page, 'Sponsor read').click()
+
+  await getButton(page, 'Voice Profile: Warm').click()
+  await page.getByRole('radio', { name: 'Product demos' }).click()
+
+  await expect(getButton(page, 'Voice Profile: Product demos')).toBeVisible()
+})
+
+test('closing the editor discards the audition', async ({ app, page }) => {
+  await app.launch({ link: PROFILES_LINK, controls: { microphonePermission: 'granted' } })
+  await openProfileEditor(page, 'Natural')
+  await recordSentence(page)
+
+  await getButton(page, 'Close').click()
+  await openProfileEditor(page, 'Natural')
+
+  await expect(page.getByText('Samples are never saved')).toBeVisible()
+  expect(await app.executeQuery('SELECT id FROM recordings')).toEqual([])
 })

@@ -1,4 +1,4 @@
-import { selectRecordings } from '../steps/library'
+import { getRecordingRow, selectRecordings } from '../steps/library'
 import {
   getButton,
   getBuyButton,
@@ -155,4 +155,12 @@ test('batch apply', async ({ app, page, captureScreen }) => {
   await getButton(page, 'Retry 3 failed').click()
   await waitForBatch(page, 3)
   await captureScreen('batch-done')
+})
+
+test('profile picker', async ({ app, page, captureScreen }) => {
+  await app.launch({ seedsSampleLibrary: true })
+  await getRecordingRow(page, 'Sponsor read').click()
+  await getButton(page, 'Voice Profile: Warm').click()
+  await expect(getButton(page, 'Manage profiles')).toBeVisible()
+  await captureScreen('profile-picker')
 })
