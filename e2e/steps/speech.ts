@@ -49,7 +49,7 @@ export async function readByAnotherVoice({ page }: AppDriver) {
   await expect(page.getByRole('switch', { name: 'Keep My Timing' })).toBeChecked()
   await page.getByRole('button', { name: 'Generate' }).click()
   await page.getByRole('button', { name: 'Open recording' }).click()
-  await expect(page.getByText('Read from “')).toBeVisible()
+  await expect(page.getByRole('link', { name: 'Read from' })).toBeVisible()
 }
 
 /** Returns the largest difference between a synthesized sentence's start and its source's. */

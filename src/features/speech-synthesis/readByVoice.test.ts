@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process'
-import { readdirSync } from 'node:fs'
+import { readdirSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
 import { describe, expect, it, vi } from 'vitest'
 import { encodeWav } from '@dev/fakes/generatedAudio'
@@ -116,6 +116,16 @@ describe('the new recording', () => {
 
     expect(probeComment(outputPath)).toBe(SYNTHESIZED_COMMENT)
   })
+})
+
+it('starts again when the system purges the cache midway', async () => {
+  const { app, readSource } = await createSource()
+  const onProgress = () => {
+    if (app.fakes.synthesizer.requests.length !== 2) return
+    rmSync(app.fileSystem.cacheDirectory, { recursive: true })
+  }
+
+  expect(await readSource({}, { onProgress })).toMatchObject({ sentenceCount: 12 })
 })
 
 describe('timing', () => {

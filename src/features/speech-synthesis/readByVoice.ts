@@ -1,14 +1,15 @@
 import { requirePro } from '@/features/billing/entitlement'
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
+import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
 import { estimatePcmSizeBytes } from '@/features/enhancement/sourceAudio'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { buildAudioTags } from '@/features/export/audioTags'
 import { createOriginalPath, storeOriginal } from '@/features/files/originalFiles'
-import { runInTemporaryDirectory } from '@/features/files/temporaryFiles'
 import { MAX_DURATION_MS, MAX_TITLE_LENGTH } from '@/features/recordings/limits'
 import { buildInsertRecordingStatements } from '@/features/recordings/newRecording'
 import { readRecording, type Recording } from '@/features/recordings/recording'
 import type { AppCore } from '@/features/runtime/appCore'
+import { runInSpeechDirectory } from '@/features/transcripts/runInSpeechDirectory'
 import {
   buildSaveTranscriptStatements,
   buildSegment,
@@ -113,7 +114,7 @@ async function createNarration(
   // The sentences and the assembled file exist at the same time.
   await ensureFreeSpace(core, 2 * estimatePcmSizeBytes(source.editedDurationMs))
 
-  return runInTemporaryDirectory(core.fileSystem, async (directory) => {
+  return runInSpeechDirectory(core.fileSystem, async (directory) => {
     const { clips, segments, delayedCount } = await speakScript(
       core,
       script,
@@ -169,13 +170,11 @@ export async function readByVoice(
 ): Promise<ReadByVoiceResult> {
   await requirePro(core.database, 'read-by-voice')
   await core.settings.updateSettings({ voiceId: request.voiceId })
-  return core.backgroundWork.runInBackground('processing', (reportProgress) =>
-    createNarration(core, request, {
-      signal: options.signal,
-      onProgress(fraction) {
-        reportProgress(fraction)
-        options.onProgress?.(fraction)
-      },
-    })
-  )
+  return core.backgroundWork.runInBackground('processing', (reportProgress) => {
+    function onProgress(fraction: number): void {
+      reportProgress(fraction)
+      options.onProgress?.(fraction)
+    }
+    return retryAfterPurge(() => createNarration(core, request, { ...options, onProgress }))
+  })
 }

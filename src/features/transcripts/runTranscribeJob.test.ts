@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs'
 import { describe, expect, it, vi } from 'vitest'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { addSampleRecording, importSampleRecording } from '@dev/samples/sampleRecording'
@@ -211,6 +212,20 @@ it('resumes after a relaunch without recognising the finished chunks again', asy
 
   expect(relaunchedApp.fakes.transcriber.requests[0]?.offsetMs).toBeGreaterThan(20_000)
   expect(await listSegments(relaunchedApp.database, recordingId)).toEqual(sampleSegments)
+})
+
+it('finishes when the system purges the cache while it runs', async () => {
+  const app = await createTestApp({ controls: { transcriber: 'unsupported' } })
+  const recordingId = await addSampleRecording(app)
+  app.controls.setState({ transcriber: 'stalled' })
+  await requestTranscription(app, recordingId)
+  await vi.waitUntil(() => app.fakes.transcriber.requests.length === 1, 10_000)
+
+  rmSync(app.fileSystem.cacheDirectory, { recursive: true })
+  app.controls.setState({ transcriber: 'ready' })
+  await app.jobQueue.waitUntilIdle()
+
+  expect(await listSegments(app.database, recordingId)).toEqual(sampleSegments)
 })
 
 it('waits for free space instead of failing', async () => {

@@ -1,3 +1,4 @@
+import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
 import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
 import { runWithLease } from '@/features/files/lease'
 import { buildEnqueueStatement, type Job } from '@/features/jobs/job'
@@ -52,7 +53,7 @@ export async function runTranscribeJob(
   const saveFailure = (failure: TranscriptionFailure | null): Promise<void> =>
     core.database.executeBatch([buildSetFailureStatement(recordingId, failure)])
   try {
-    await saveFailure(await transcribeRecording(core, recordingId, options))
+    await saveFailure(await retryAfterPurge(() => transcribeRecording(core, recordingId, options)))
   } catch (error) {
     // The queue keeps an aborted job, and one that waits for free space.
     if (options.signal?.aborted || hasErrorCode(error, 'disk-full')) throw error

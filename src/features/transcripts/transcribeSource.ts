@@ -2,12 +2,12 @@ import { z } from 'zod'
 import { jsonColumn, queryValidRows } from '@/database/rows'
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
 import type { SourceAudio } from '@/features/enhancement/sourceAudio'
-import { runInTemporaryDirectory } from '@/features/files/temporaryFiles'
 import type { AppCore } from '@/features/runtime/appCore'
 import { convertToFrameRange } from '@/features/timeline/timeline'
 import { scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task'
 import { findChunks, type RecognitionChunk } from './recognitionChunks'
 import { buildRecognizedSegments } from './recognizedSegments'
+import { runInSpeechDirectory } from './runInSpeechDirectory'
 import { segmentSchema, type TranscriptSegment } from './transcript'
 
 /** 16 kHz, 16-bit. */
@@ -73,7 +73,7 @@ export async function transcribeSource(
   const chunks = await findChunks(audioProcessor, source, transcriber.preferredChunkDurationMs)
   const durationMs = chunks.at(-1)?.endMs ?? 0
 
-  return runInTemporaryDirectory(fileSystem, async (directory) => {
+  return runInSpeechDirectory(fileSystem, async (directory) => {
     const segments: TranscriptSegment[] = []
     for (const chunk of chunks) {
       throwIfAborted(options.signal)
