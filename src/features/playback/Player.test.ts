@@ -115,6 +115,7 @@ describe('playing', () => {
     const player = new Player(app.audioOutput)
 
     player.seek(4000)
+    player.setSource(null)
     player.setSource(source)
 
     expect(player.getPositionMs()).toBe(4000)

@@ -64,7 +64,7 @@ export class Player {
       hasSource: source !== null,
       hasEnhanced: Boolean(source?.enhanced),
       durationMs,
-      positionMs: Math.min(this.getPositionMs(), durationMs),
+      positionMs: Math.min(this.getPositionMs(), source ? durationMs : Infinity),
     })
     this.applyChange()
   }

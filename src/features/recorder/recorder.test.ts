@@ -205,7 +205,7 @@ describe('the input', () => {
   // The phone's capture converts every input to 48 kHz; this covers the path from there on.
   it('keeps its pitch and duration across a change of device', async () => {
     const app = await createTestApp()
-    const tone = generateSine({ seconds: 1, frequencyHz: 200, peakDb: -12 })
+    const tone = generateSine({ seconds: 1, frequencyHz: 200, levelDb: -12 })
     await app.recorder.startRecording()
     await app.fakes.audioCapture.pushSamples(tone)
     await app.recorder.selectInput(BUILT_IN_INPUT.id)

@@ -7,7 +7,6 @@ import { useCollections } from '@/features/organization/useCollections'
 import type { Recording } from '@/features/recordings/recording'
 import { useRecording } from '@/features/recordings/useRecording'
 import { useNowMs } from '@/features/runtime/useNowMs'
-import { useSetting } from '@/features/settings/useSetting'
 import { SyncStateLabel } from '@/features/sync/SyncStateLabel'
 import { formatDayAndTime, formatDuration } from '@/i18n/format'
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme'
@@ -42,7 +41,6 @@ function SourceLink({ recordingId }: { recordingId: string }): ReactElement | nu
 export function RecordingSummary({ recording }: { recording: Recording }): ReactElement {
   const { t } = useTranslation(['detail', 'library'])
   const collections = useCollections()
-  const isSyncEnabled = useSetting('isSyncEnabled')
   const [isRenaming, setIsRenaming] = useState(false)
   const tags = collections.filter(({ id }) => recording.tagIds.includes(id))
   const locationNames = [recording.projectId, recording.folderId].flatMap(
@@ -68,7 +66,7 @@ export function RecordingSummary({ recording }: { recording: Recording }): React
           {facts.join(' • ')}
         </AppText>
       </AppPressable>
-      {(recording.isSynthesized || tags.length > 0 || isSyncEnabled) && (
+      {(recording.isSynthesized || tags.length > 0 || recording.syncState !== 'local') && (
         <View style={styles.badges}>
           {recording.isSynthesized && <Badge icon="bot" label={t('library:synthesized')} />}
           {tags.map(({ id, name }) => (
