@@ -8,10 +8,13 @@ import { type ButtonVariant, getContentColor, getSurfaceStyle } from './buttonVa
 import { Icon, type IconName } from './Icon'
 import { Spinner } from './Spinner'
 
+const TEXT_VARIANTS = { regular: 'header', small: 'body', compact: 'secondary' } as const
+
 export interface ButtonProps extends Omit<AppPressableProps, 'children' | 'pressedStyle'> {
   label: string
   variant?: ButtonVariant
-  size?: 'regular' | 'small'
+  /** `compact` is as high as `small`, and narrower, for two long labels side by side. */
+  size?: keyof typeof TEXT_VARIANTS
   icon?: IconName
   /** Overrides the variant's color for the label and the icon. */
   color?: ColorName
@@ -36,7 +39,7 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme()
-  const isSmall = size === 'small'
+  const isSmall = size !== 'regular'
   const isText = variant === 'text'
   const isRecordIcon = icon === 'record'
 
@@ -53,7 +56,7 @@ export function Button({
           style={[
             styles.surface,
             isSmall && styles.smallSurface,
-            isText && styles.textSurface,
+            (isText || size === 'compact') && styles.narrowSurface,
             getSurfaceStyle(variant, colors, pressed),
           ]}
         >
@@ -66,7 +69,7 @@ export function Button({
             />
           )}
           <AppText
-            variant={isSmall ? 'body' : 'header'}
+            variant={TEXT_VARIANTS[size]}
             weight={isText ? 'medium' : 'semibold'}
             color={color}
             align="center"
@@ -96,6 +99,6 @@ const styles = StyleSheet.create({
   },
   smallTarget: { paddingVertical: 2 },
   smallSurface: { minHeight: 40, minWidth: 44, gap: 6 },
-  textSurface: { paddingHorizontal: spacing.sm },
+  narrowSurface: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 })

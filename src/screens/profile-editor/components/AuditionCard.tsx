@@ -113,7 +113,7 @@ export function AuditionCard({ audition, children }: AuditionCardProps): ReactEl
             label={t('audition.recordSentence')}
             icon="mic"
             variant="redTonal"
-            size="small"
+            size="compact"
             maxTextScale={MAX_BAR_TEXT_SCALE}
             isDisabled={isBusy}
             onPress={() => void audition.recordSentence()}
@@ -122,7 +122,7 @@ export function AuditionCard({ audition, children }: AuditionCardProps): ReactEl
           <Button
             label={t('audition.useLatest')}
             variant="neutral"
-            size="small"
+            size="compact"
             maxTextScale={MAX_BAR_TEXT_SCALE}
             isDisabled={isBusy}
             onPress={() => void audition.loadLatestRecording()}
