@@ -3,13 +3,13 @@ import { z } from 'zod'
 import { queryNumber, queryOneRow } from '@/database/rows'
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
 import { buildFileName } from '@/features/export/fileNames'
+import { formatPlainText } from '@/features/export/transcriptText'
 import { getFileExtension, resolveDataPath } from '@/features/files/originalFiles'
 import { createTemporaryDirectory, runInTemporaryDirectory } from '@/features/files/temporaryFiles'
 import type { AppCore } from '@/features/runtime/appCore'
-import { DamagedItemError, type LibraryItem } from '@/features/sync/items/libraryItem'
+import { DamagedItemError } from '@/features/sync/items/libraryItem'
 import { readLocalItem } from '@/features/sync/items/readLocalItem'
 import { queryStrings } from '@/features/sync/queryStrings'
-import { formatDuration } from '@/i18n/format'
 import { hasErrorCode } from '@/services/serviceError'
 import {
   addProgressListener,
@@ -58,13 +58,21 @@ function createBaseNamer(): (title: string) => string {
   }
 }
 
-/** In source time, like the original beside it. */
-function formatTranscript(item: LibraryItem): string | null {
-  if (item.kind !== 'recording' || !item.values.transcript?.segments.length) return null
-  const lines = item.values.transcript.segments.map(
-    ({ startMs, text }) => `[${formatDuration(startMs)}] ${text}`
-  )
-  return [item.values.title, '', ...lines, ''].join('\n')
+/** Copies a recording's original under its title. Returns null for any other item. */
+async function stageOriginal(
+  core: AppCore,
+  id: string,
+  directory: string,
+  buildBaseName: (title: string) => string
+): Promise<{ baseName: string; sha256: string } | null> {
+  const sql = 'SELECT title, original_path AS path FROM recordings WHERE id = ?'
+  const row = await queryOneRow(core.database, originalRowSchema, sql, [id])
+  if (!row) return null
+  const baseName = buildBaseName(row.title)
+  const path = `${directory}/${ORIGINALS_DIRECTORY}/${baseName}.${getFileExtension(row.path)}`
+  const lease = core.fileCollector.leaseFile(resolveDataPath(core.fileSystem, row.path))
+  await core.fileSystem.copyFile(lease.value, path).finally(lease.release)
+  return { baseName, sha256: await core.fileSystem.hashFile(path) }
 }
 
 /** Writes one item's files, and returns the checksum of its JSON file; null if it was deleted. */
@@ -75,30 +83,15 @@ async function stageItem(
   buildBaseName: (title: string) => string
 ): Promise<string | null> {
   const { fileSystem } = core
-  const sql = 'SELECT title, original_path AS path FROM recordings WHERE id = ?'
-  const original = await queryOneRow(core.database, originalRowSchema, sql, [id])
-  const baseName = original && buildBaseName(original.title)
-  if (original) {
-    // The audio goes first, so that it is exported even when its row is corrupt.
-    const lease = core.fileCollector.leaseFile(resolveDataPath(fileSystem, original.path))
-    const fileName = `${baseName}.${getFileExtension(original.path)}`
-    await fileSystem
-      .copyFile(lease.value, `${directory}/${ORIGINALS_DIRECTORY}/${fileName}`)
-      .finally(lease.release)
-  }
-
-  const item = (await readLocalItem(core, id))?.item
+  // The audio goes first, so that it is exported even when its row is corrupt.
+  const original = await stageOriginal(core, id, directory, buildBaseName)
+  const item = (await readLocalItem(core, id, original?.sha256))?.item
   if (!item || item.kind === 'tombstone') return null
-  if (original && item.kind === 'recording') {
-    // A stored checksum may predate damage to the file, and a wrong one would fail the whole restore.
-    const path = `${directory}/${ORIGINALS_DIRECTORY}/${baseName}.${getFileExtension(original.path)}`
-    if ((await fileSystem.hashFile(path)) !== item.original.sha256) {
-      throw new DamagedItemError(`The original of id (${id}) does not match its checksum`)
-    }
-  }
-  const transcript = formatTranscript(item)
-  if (transcript) {
-    await fileSystem.writeText(`${directory}/${TRANSCRIPTS_DIRECTORY}/${baseName}.txt`, transcript)
+
+  const segments = item.kind === 'recording' ? item.values.transcript?.segments : undefined
+  if (original && segments?.length) {
+    const transcriptPath = `${directory}/${TRANSCRIPTS_DIRECTORY}/${original.baseName}.txt`
+    await fileSystem.writeText(transcriptPath, formatPlainText(segments))
   }
   const itemPath = `${directory}/${ITEMS_DIRECTORY}/${item.id}.json`
   await fileSystem.writeText(itemPath, JSON.stringify(item))

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { Banner } from '@/components'
-import { useProGate } from '@/features/billing/useProGate'
+import { useErrorToast } from '@/features/errors/useErrorToast'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useSetting } from '@/features/settings/useSetting'
 import { openCloudAccount, repairDamagedObjects } from './syncActions'
@@ -21,7 +21,7 @@ export function SyncBanner({ style }: SyncBannerProps): ReactElement | null {
   const { t } = useTranslation('sync')
   const runtime = useRuntime()
   const navigation = useNavigation()
-  const { runAction } = useProGate()
+  const showError = useErrorToast()
   const isSyncEnabled = useSetting('isSyncEnabled')
   const notice = useSyncStatus((status) => selectSyncNotice(status, isSyncEnabled))
   const count = useSyncStatus((status) => status.damagedCount || status.unreadableCount)
@@ -38,12 +38,12 @@ export function SyncBanner({ style }: SyncBannerProps): ReactElement | null {
     'cloud-full': {
       icon: 'cloud-alert',
       actionLabel: t('actions.manageStorage'),
-      onAction: () => runAction(() => openCloudAccount(runtime, 'manage-storage')),
+      onAction: () => openCloudAccount(runtime, 'manage-storage').catch(showError),
     },
     'cloud-signed-out': {
       icon: 'cloud-off',
       actionLabel: t('actions.signIn'),
-      onAction: () => runAction(() => openCloudAccount(runtime, 'sign-in')),
+      onAction: () => openCloudAccount(runtime, 'sign-in').catch(showError),
     },
     'disk-full': {
       icon: 'hard-drive',
@@ -62,7 +62,7 @@ export function SyncBanner({ style }: SyncBannerProps): ReactElement | null {
     damaged: {
       tone: 'error',
       actionLabel: t('actions.repair'),
-      onAction: () => runAction(() => repairDamagedObjects(runtime)),
+      onAction: () => repairDamagedObjects(runtime).catch(showError),
     },
     unreadable: { tone: 'error', ...retryProps },
     failed: retryProps,

@@ -16,6 +16,13 @@ export async function setSyncEnabled(runtime: AppRuntime, isSyncEnabled: boolean
   await runtime.syncEngine.runPaused(() => runtime.settings.updateSettings({ isSyncEnabled }))
 }
 
+export async function markRecoveryCodeSaved({ database, syncEngine }: AppRuntime): Promise<void> {
+  const sql = 'UPDATE sync_keys SET is_code_saved = 1 WHERE NOT is_retired'
+  await database.executeBatch([{ sql }])
+  // A first upload can run for hours, and the engine reads the key only between passes.
+  syncEngine.status.setState({ activeKey: await findActiveKey(database) })
+}
+
 export async function openCloudAccount(
   runtime: AppRuntime,
   purpose: 'sign-in' | 'manage-storage'

@@ -42,7 +42,7 @@ const POLL_INTERVAL_MS = 5 * 60_000
 // prettier-ignore
 const WATCHED_TABLES = [
   'recordings', 'recording_tags', 'markers', 'transcripts', 'transcript_segments', 'chapters',
-  'profiles', 'collections', 'sync_keys',
+  'profiles', 'collections',
 ]
 
 const CLEAR_ERRORS: SqlStatement[] = [

@@ -18,3 +18,12 @@ export function selectSyncNotice(status: SyncStatus, isSyncEnabled: boolean): Sy
   if (status.unreadableCount > 0) return 'unreadable'
   return status.activeKey?.isCodeSaved === false ? 'unsaved-code' : null
 }
+
+export type EncryptionState = 'off' | 'preparing' | 'locked' | 'on'
+
+/** `locked` means that the cloud holds data that needs a recovery code. */
+export function selectEncryptionState(status: SyncStatus, isSyncEnabled: boolean): EncryptionState {
+  if (!isSyncEnabled) return 'off'
+  if (status.problem === 'needs-code' || (status.hasOtherKey && status.activeKey)) return 'locked'
+  return status.activeKey ? 'on' : 'preparing'
+}

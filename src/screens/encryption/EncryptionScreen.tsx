@@ -1,3 +1,77 @@
-export function EncryptionScreen(): null {
-  return null
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { BottomBar, Button, EmptyState, type IconName, Screen, ScreenHeader } from '@/components'
+import { useErrorToast } from '@/features/errors/useErrorToast'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useSetting } from '@/features/settings/useSetting'
+import { markRecoveryCodeSaved, setSyncEnabled } from '@/features/sync/syncActions'
+import { SyncBanner } from '@/features/sync/SyncBanner'
+import { type EncryptionState, selectEncryptionState } from '@/features/sync/syncNotice'
+import { useSyncStatus } from '@/features/sync/useSyncStatus'
+import type { ScreenProps } from '@/navigation/routes'
+import { spacing } from '@/theme'
+import { JoinForm } from './components/JoinForm'
+import { RecoveryCodeCard } from './components/RecoveryCodeCard'
+
+const ICONS: Record<EncryptionState, IconName> = {
+  off: 'shield',
+  preparing: 'shield-ellipsis',
+  locked: 'key-round',
+  on: 'shield-check',
 }
+
+export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): ReactElement {
+  const { t } = useTranslation('sync')
+  const runtime = useRuntime()
+  const showError = useErrorToast()
+  const isSyncEnabled = useSetting('isSyncEnabled')
+  const state = useSyncStatus((status) => selectEncryptionState(status, isSyncEnabled))
+  const keyId = useSyncStatus(({ activeKey }) => activeKey?.keyId)
+  const isCodeSaved = useSyncStatus(({ activeKey }) => activeKey?.isCodeSaved === true)
+
+  async function confirmCodeSaved(): Promise<void> {
+    await markRecoveryCodeSaved(runtime).then(() => navigation.goBack(), showError)
+  }
+
+  function renderFooter(): ReactElement | undefined {
+    if (state === 'off') {
+      const turnSyncOn = (): Promise<void> => setSyncEnabled(runtime, true).catch(showError)
+      return (
+        <BottomBar>
+          <Button label={t('encryption.turnOn')} onPress={turnSyncOn} />
+        </BottomBar>
+      )
+    }
+    if (state !== 'on' || isCodeSaved) return undefined
+    return (
+      <BottomBar>
+        <Button icon="check" label={t('encryption.saved')} onPress={confirmCodeSaved} />
+      </BottomBar>
+    )
+  }
+
+  return (
+    <Screen
+      isScrollable
+      header={<ScreenHeader title={t('encryption.title')} onBack={() => navigation.goBack()} />}
+      footer={renderFooter()}
+    >
+      <EmptyState
+        icon={ICONS[state]}
+        title={t(`encryption.${state}.title`)}
+        message={t(`encryption.${state}.message`, { provider: runtime.cloudStore.providerName })}
+        style={styles.introduction}
+      />
+      {state === 'preparing' && <SyncBanner />}
+      {state === 'locked' && <JoinForm onJoined={() => navigation.goBack()} />}
+      {state !== 'preparing' && keyId && (
+        <RecoveryCodeCard key={keyId} keyId={keyId} isInitiallyShown={!isCodeSaved && state === 'on'} />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 0, paddingHorizontal: spacing.sm },
+})

@@ -43,12 +43,6 @@ export async function readRecoveryCode({ database, keyStore }: AppCore): Promise
   return activeKey && keyStore.readKey(activeKey.keyId)
 }
 
-export function markRecoveryCodeSaved(database: Database): Promise<void> {
-  return database.executeBatch([
-    { sql: 'UPDATE sync_keys SET is_code_saved = 1 WHERE NOT is_retired' },
-  ])
-}
-
 /** Lists the keys that have data in the cloud, without those that were reset. */
 export function listCloudKeyIds(database: Database): Promise<string[]> {
   return queryStrings(
