@@ -31,10 +31,25 @@ export function listEmbeddedComponents(): LicensedComponent[] {
     ['Lucide', 'ISC', readCommittedText('lucide')],
     ['RNNoise', 'BSD-3-Clause', readCommittedText('rnnoise', 'xiph-terms')],
     ['@jitsi/rnnoise-wasm', 'Apache-2.0', readText(rnnoiseWasmLicense)],
-    ['miniaudio', 'MIT-0', readText(`${AUDIO_API_DIRECTORY}/libs/miniaudio/miniaudio.h`, 'Copyright 20', '*/')],
-    ['pffft', 'FFTPACK', readText(`${AUDIO_API_DIRECTORY}/libs/pffft/pffft.c`, 'Copyright', 'PFFFT :')],
+    [
+      'miniaudio',
+      'MIT-0',
+      readText(`${AUDIO_API_DIRECTORY}/libs/miniaudio/miniaudio.h`, 'Copyright 20', '*/'),
+    ],
+    [
+      'pffft',
+      'FFTPACK',
+      readText(`${AUDIO_API_DIRECTORY}/libs/pffft/pffft.c`, 'Copyright', 'PFFFT :'),
+    ],
     ['r8brain', 'MIT', `Copyright (c) 2013-2025 Aleksey Vaneev\n\n${mitTerms}`],
-    ['Opus', 'BSD-3-Clause', readText(`${AUDIO_API_DIRECTORY}/external/include/opus/opus.h`, 'Copyright', '/**').replace(/\/\*|\*\//g, '\n')],
+    [
+      'Opus',
+      'BSD-3-Clause',
+      readText(`${AUDIO_API_DIRECTORY}/external/include/opus/opus.h`, 'Copyright', '/**').replace(
+        /\/\*|\*\//g,
+        '\n'
+      ),
+    ],
     ['Ogg and Vorbis', 'BSD-3-Clause', readCommittedText('ogg-vorbis', 'xiph-terms')],
     ['Skia', 'BSD-3-Clause', readText('node_modules/canvaskit-wasm/LICENSE')],
     ['Hermes', 'MIT', readText('node_modules/react-native/LICENSE')],

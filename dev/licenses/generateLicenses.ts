@@ -52,7 +52,12 @@ function listComponents(): LicensedComponent[] {
 function splitParagraphs(text: string): string[] {
   return text
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/[-=]{10,}/g, '').replace(/\s+/g, ' ').trim())
+    .map((paragraph) =>
+      paragraph
+        .replace(/[-=]{10,}/g, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+    )
     .filter(Boolean)
 }
 

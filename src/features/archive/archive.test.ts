@@ -70,14 +70,15 @@ describe('exportArchive', () => {
       'False start.m4a',
       'Sourdough “take” 3 🍞.m4a',
     ])
-    expect(readFileSync(join(directory, 'Transcripts', 'Sourdough “take” 3 🍞.txt'), 'utf8')).toContain(
-      'Fold the dough gently\n'
-    )
+    expect(
+      readFileSync(join(directory, 'Transcripts', 'Sourdough “take” 3 🍞.txt'), 'utf8')
+    ).toContain('Fold the dough gently\n')
   })
 
   it('gives clashing and unsafe titles distinct names inside the archive', async () => {
     const app = await createTestApp()
-    for (const title of ['Take', 'TAKE', 'Take (2)', '../Q/A: 1?']) await addStoredRecording(app, { title })
+    for (const title of ['Take', 'TAKE', 'Take (2)', '../Q/A: 1?'])
+      await addStoredRecording(app, { title })
 
     const directory = await unpack(app, (await exportArchive(app)).path)
 
@@ -118,7 +119,10 @@ describe('exportArchive', () => {
     await addStoredRecording(app)
     const controller = new AbortController()
 
-    const result = exportArchive(app, { signal: controller.signal, onProgress: () => controller.abort() })
+    const result = exportArchive(app, {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    })
 
     await expect(result).rejects.toMatchObject({ code: 'cancelled' })
     expect(listTemporaryFiles(app)).toEqual([])
@@ -173,7 +177,9 @@ describe('restoreArchive', () => {
 
     await restoreFile(app, alteredPath)
 
-    expect((await readRecording(app.database, id)).originalPath).toMatch(/^originals\/[\w-]+\.audio$/)
+    expect((await readRecording(app.database, id)).originalPath).toMatch(
+      /^originals\/[\w-]+\.audio$/
+    )
   })
 })
 
@@ -190,13 +196,24 @@ describe('a refused archive', () => {
   }
 
   it.each<[string, RegExp, (directory: string) => void]>([
-    ['a modified original', /damaged/, (directory) => truncateSync(join(directory, 'Recordings/False start.m4a'), 9)],
+    [
+      'a modified original',
+      /damaged/,
+      (directory) => truncateSync(join(directory, 'Recordings/False start.m4a'), 9),
+    ],
     ['a missing item', /damaged/, (directory) => rmSync(join(directory, 'Library/defaults.json'))],
-    ['no manifest', /isn’t a Tonewell archive/, (directory) => rmSync(join(directory, 'manifest.json'))],
+    [
+      'no manifest',
+      /isn’t a Tonewell archive/,
+      (directory) => rmSync(join(directory, 'manifest.json')),
+    ],
     [
       'a newer version',
       /newer Tonewell/,
-      (directory) => changeText(join(directory, 'manifest.json'), (text) => text.replace('"version": 1', '"version": 2')),
+      (directory) =>
+        changeText(join(directory, 'manifest.json'), (text) =>
+          text.replace('"version": 1', '"version": 2')
+        ),
     ],
   ])('changes nothing when it has %s', async (_description, message, change) => {
     const { source, path } = await exportLibrary()
@@ -222,23 +239,28 @@ describe('a refused archive', () => {
   it.each([
     ['just under', 0, 2],
     ['just over', -1, 0],
-  ])('applies the limit when the content is %s the free space', async (_description, slackBytes, recordingCount) => {
-    const { source, path } = await exportLibrary()
-    const entries = await source.zipArchiver.listEntries(path)
-    const requiredBytes = entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 50_000_000)
-    const app = await createTestApp({
-      overrideServices: ({ fileSystem }) => ({
-        fileSystem: overrideMethods(fileSystem, { getFreeSpaceBytes: async () => requiredBytes + slackBytes }),
-      }),
-    })
+  ])(
+    'applies the limit when the content is %s the free space',
+    async (_description, slackBytes, recordingCount) => {
+      const { source, path } = await exportLibrary()
+      const entries = await source.zipArchiver.listEntries(path)
+      const requiredBytes = entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 50_000_000)
+      const app = await createTestApp({
+        overrideServices: ({ fileSystem }) => ({
+          fileSystem: overrideMethods(fileSystem, {
+            getFreeSpaceBytes: async () => requiredBytes + slackBytes,
+          }),
+        }),
+      })
 
-    await restoreArchive(app, { ...describeHostFile(path), sizeBytes: null }).catch((error) =>
-      expect(error.code).toBe('disk-full')
-    )
+      await restoreArchive(app, { ...describeHostFile(path), sizeBytes: null }).catch((error) =>
+        expect(error.code).toBe('disk-full')
+      )
 
-    expect((await describeLibrary(app)).recordings).toHaveLength(recordingCount)
-    expect(listTemporaryFiles(app)).toEqual([])
-  })
+      expect((await describeLibrary(app)).recordings).toHaveLength(recordingCount)
+      expect(listTemporaryFiles(app)).toEqual([])
+    }
+  )
 })
 
 describe('fuzzing', () => {

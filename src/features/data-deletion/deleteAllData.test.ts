@@ -33,7 +33,10 @@ function listTraces({ fileSystem }: HeadlessApp) {
     .filter((entry) => entry.isFile())
     .filter(({ parentPath, name }) => {
       const content = readFileSync(join(parentPath, name), 'latin1')
-      return !name.startsWith('tonewell.sqlite') || /sourdough|anzibar|armalade|bedtime|kitchen/i.test(content)
+      return (
+        !name.startsWith('tonewell.sqlite') ||
+        /sourdough|anzibar|armalade|bedtime|kitchen/i.test(content)
+      )
     })
     .map(({ name }) => name)
 }
@@ -91,7 +94,9 @@ describe('on this phone', () => {
 
     app.controls.setState({ audioProcessor: 'real' })
     await addTestRecording(app)
-    expect(await queryNumber(app.database, "SELECT enhance_state = 'ready' FROM recordings")).toBe(1)
+    expect(await queryNumber(app.database, "SELECT enhance_state = 'ready' FROM recordings")).toBe(
+      1
+    )
   })
 
   it('finishes at the next launch after an interruption, and keeps newer recordings', async () => {

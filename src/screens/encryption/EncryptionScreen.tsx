@@ -66,7 +66,11 @@ export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): Rea
       {state === 'preparing' && <SyncBanner />}
       {state === 'locked' && <JoinForm onJoined={() => navigation.goBack()} />}
       {state !== 'preparing' && keyId && (
-        <RecoveryCodeCard key={keyId} keyId={keyId} isInitiallyShown={!isCodeSaved && state === 'on'} />
+        <RecoveryCodeCard
+          key={keyId}
+          keyId={keyId}
+          isInitiallyShown={!isCodeSaved && state === 'on'}
+        />
       )}
     </Screen>
   )

@@ -3,7 +3,15 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import licenses from '@/assets/licenses.json'
-import { AppText, ListRow, Screen, ScreenHeader, Separator, Sheet, useBottomInset } from '@/components'
+import {
+  AppText,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  Separator,
+  Sheet,
+  useBottomInset,
+} from '@/components'
 import type { ScreenProps } from '@/navigation/routes'
 import { SCREEN_MARGIN, spacing } from '@/theme'
 
@@ -24,7 +32,9 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactEl
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('licenses.title')} onBack={() => navigation.goBack()} />}>
+    <Screen
+      header={<ScreenHeader title={t('licenses.title')} onBack={() => navigation.goBack()} />}
+    >
       <FlashList
         data={licenses.components}
         keyExtractor={({ name }) => name}

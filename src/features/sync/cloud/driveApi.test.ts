@@ -4,8 +4,19 @@ import { findDriveRefusal, listDriveFiles } from './driveApi'
 const respond = (body: object, status = 200) => ({ status, text: JSON.stringify(body) })
 
 it('lists every page, without empty files and duplicate names', async () => {
-  const firstPage = { nextPageToken: 'a+b', files: [{ name: 'one', size: '5' }, { name: 'empty', size: '0' }] }
-  const secondPage = { files: [{ name: 'one', size: '5' }, { name: 'two', size: '7' }] }
+  const firstPage = {
+    nextPageToken: 'a+b',
+    files: [
+      { name: 'one', size: '5' },
+      { name: 'empty', size: '0' },
+    ],
+  }
+  const secondPage = {
+    files: [
+      { name: 'one', size: '5' },
+      { name: 'two', size: '7' },
+    ],
+  }
 
   const names = await listDriveFiles(async (path) =>
     respond(path.endsWith('&pageToken=a%2Bb') ? secondPage : firstPage)

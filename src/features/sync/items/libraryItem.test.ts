@@ -31,7 +31,10 @@ it.each(KINDS)('accounts for every column of a %s', async (kind) => {
 it.each(KINDS)('has a trigger for every synced column of a %s', async (kind) => {
   const { database } = await createTestApp()
 
-  const triggers = await queryStrings(database, "SELECT name AS value FROM sqlite_schema WHERE type = 'trigger'")
+  const triggers = await queryStrings(
+    database,
+    "SELECT name AS value FROM sqlite_schema WHERE type = 'trigger'"
+  )
 
   // A collection's kind never changes.
   const columns = Object.keys(COLUMN_SCHEMAS[kind].shape).filter((column) => column !== 'kind')

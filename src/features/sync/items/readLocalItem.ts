@@ -109,7 +109,11 @@ async function hashOriginal(core: AppCore, id: string, relativePath: string): Pr
  * Returns null for an unknown id, and rejects with a `DamagedItemError` for a corrupt row. A caller
  * that has just hashed the original passes `knownSha256`.
  */
-export async function readLocalItem(core: AppCore, id: string, knownSha256?: string): Promise<LocalItem | null> {
+export async function readLocalItem(
+  core: AppCore,
+  id: string,
+  knownSha256?: string
+): Promise<LocalItem | null> {
   const row = await queryOneRow(core.database, rowSchema, SELECT_ITEM, [id])
   if (!row) return null
   const { kind, revision, versions, content, relativePath, changeCount } = row

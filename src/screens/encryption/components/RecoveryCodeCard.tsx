@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AppText, Banner, Button, Card, SectionTitle, Skeleton, useToast } from '@/components'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
 import { splitRecoveryCode } from '@/features/sync/cloud/recoveryCode'
+import { readRecoveryCode } from '@/features/sync/cloud/syncKeys'
 import { createThemedStyles, radii, spacing } from '@/theme'
 
 const HIDDEN_GROUP = '••••'
@@ -17,14 +18,17 @@ interface RecoveryCodeCardProps {
 export function RecoveryCodeCard({ keyId, isInitiallyShown }: RecoveryCodeCardProps): ReactElement {
   const { t } = useTranslation(['sync', 'common'])
   const styles = useStyles()
-  const { keyStore, clipboard } = useRuntime()
+  const { clipboard } = useRuntime()
   const { showToast } = useToast()
   const [isShown, setIsShown] = useState(isInitiallyShown)
-  const { data: code, isPending, refetch } = useQuery({
+  const {
+    data: code,
+    isPending,
+    refetch,
+  } = useDatabaseQuery({
     queryKey: ['recoveryCode', keyId],
-    queryFn: () => keyStore.readKey(keyId),
-    // The key leaves memory with the screen.
-    gcTime: 0,
+    tables: ['sync_keys'],
+    queryFn: readRecoveryCode,
   })
 
   if (isPending) return <Skeleton height={200} radius={radii.card} />

@@ -42,7 +42,9 @@ export function DeleteAllDataRow({ onDeleted }: { onDeleted: () => void }): Reac
         confirmLabel={t('deleteAll.confirm')}
         isDestructive
         inputProps={{ autoCapitalize: 'characters', autoCorrect: false }}
-        validate={(text) => (text.toUpperCase() === word ? null : t('deleteAll.mismatch', { word }))}
+        validate={(text) =>
+          text.toUpperCase() === word ? null : t('deleteAll.mismatch', { word })
+        }
         onSubmit={deleteData}
         describeError={describeError}
         // A deletion that has started cannot be cancelled.

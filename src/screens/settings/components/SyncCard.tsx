@@ -20,12 +20,15 @@ function SyncNowRow(): ReactElement {
   )
 
   function describeStatus(): string {
-    if (queuedCount > 0 && progressFraction === null) return t('status.queued', { count: queuedCount })
+    if (queuedCount > 0 && progressFraction === null)
+      return t('status.queued', { count: queuedCount })
     if (progressFraction !== null || !activeKey?.lastSyncedAt) {
       return t('status.syncing', { percent: formatPercent(progressFraction ?? 0) })
     }
     if (incompleteCount > 0) return t('status.incomplete', { count: incompleteCount })
-    return t('status.upToDate', { time: formatDayAndTime(activeKey.lastSyncedAt, clock.getTimeMs()) })
+    return t('status.upToDate', {
+      time: formatDayAndTime(activeKey.lastSyncedAt, clock.getTimeMs()),
+    })
   }
 
   return (

@@ -44,12 +44,14 @@ export function StorageBreakdown({
           </AppText>
         </View>
         <View style={styles.bar}>
-          {STORAGE_CATEGORIES.filter((category) => bytesByCategory[category] > 0).map((category) => (
-            <View
-              key={category}
-              style={[styles.part, getFill(category), { flexGrow: bytesByCategory[category] }]}
-            />
-          ))}
+          {STORAGE_CATEGORIES.filter((category) => bytesByCategory[category] > 0).map(
+            (category) => (
+              <View
+                key={category}
+                style={[styles.part, getFill(category), { flexGrow: bytesByCategory[category] }]}
+              />
+            )
+          )}
         </View>
         <AppText variant="section" weight="regular" color="textSecondary">
           {t('storage.free', { size: formatFileSize(freeBytes) })}
