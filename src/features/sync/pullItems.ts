@@ -12,6 +12,9 @@ import { mergeIncomingItem } from './items/mergeIncomingItem'
 import { queryStrings } from './queryStrings'
 import { runConcurrently } from './runConcurrently'
 
+/** Downloads start without the user, so they leave room to record. */
+const RECORDING_RESERVE_BYTES = 200 * 1000 ** 2
+
 interface PullContext {
   core: AppCore
   vault: Vault
@@ -38,7 +41,7 @@ async function downloadOriginal(
     await fileSystem.deletePath(path)
     offsetBytes = 0
   }
-  await ensureFreeSpace(core, item.original.size_bytes - offsetBytes)
+  await ensureFreeSpace(core, item.original.size_bytes - offsetBytes + RECORDING_RESERVE_BYTES)
   for (const chunk of chunks.slice(offsetBytes / CHUNK_SIZE_BYTES)) {
     throwIfAborted(options.signal)
     const bytes = await vault.getChunk(chunk)
@@ -89,12 +92,12 @@ function markDamaged({ database }: AppCore, name: string, error: DamagedItemErro
 
 /**
  * Merges each record that this phone has not merged yet. One that is damaged, incomplete or too
- * large for the disk does not stop the others; for the last, it resolves to true.
+ * large for the disk does not stop the others; for the last, it resolves to `disk-full`.
  */
 export async function pullItems(
   context: PullContext,
   options: TaskOptions
-): Promise<{ lacksDiskSpace: boolean }> {
+): Promise<'disk-full' | null> {
   const { core, vault } = context
   let lacksDiskSpace = false
   let pulledItemCount = 0
@@ -133,5 +136,5 @@ export async function pullItems(
     if (pulledItemCount > 0) await ensureDefaultProfile(core)
   }
   await context.downloadDirectory.deleteContent()
-  return { lacksDiskSpace }
+  return lacksDiskSpace ? 'disk-full' : null
 }

@@ -55,14 +55,18 @@ async function exchangeItems(core: AppCore, options: PassOptions): Promise<SyncP
   await options.onKeySelected()
   const vault = await openVault(core, recoveryCode, signal)
 
-  const { lacksDiskSpace } = await pullItems(
+  const pullProblem = await pullItems(
     { core, vault, downloadDirectory },
     scaleProgress(options, 0.01, 0.5)
-  )
+  ).catch((error: unknown) => {
+    // An object that never downloads must not keep this phone's recordings out of the cloud.
+    if (hasErrorCode(error, 'failed')) return 'failed' as const
+    throw error
+  })
   await queueMissingItems(core)
   await pushWithinQuota(core, vault, scaleProgress(options, 0.5, 1))
   await deleteObsoleteObjects(core, { signal })
-  if (lacksDiskSpace) return 'disk-full'
+  if (pullProblem) return pullProblem
   await core.database.executeBatch([
     {
       sql: 'UPDATE sync_keys SET last_synced_at = ? WHERE NOT is_retired',

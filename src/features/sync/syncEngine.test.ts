@@ -150,6 +150,21 @@ describe('transfers', () => {
     expect(await describeLibrary(second)).toEqual(await describeLibrary(first))
   })
 
+  it('uploads even while a download keeps failing', async () => {
+    const first = await createSyncingPhone()
+    const second = await joinNewPhone(first)
+    await addStoredRecording(first)
+    await first.syncEngine.syncNow()
+    second.interceptor.intercept = ({ method }, proceed) =>
+      method === 'getObject' ? Promise.reject(new ServiceError('failed', 'Injected')) : proceed()
+    const id = await addStoredRecording(second)
+
+    await second.syncEngine.syncNow()
+
+    expect(await readSyncState(second, id)).toBe('synced')
+    expect(second.syncEngine.status.getState().problem).toBe('failed')
+  })
+
   it('does not upload a capture that is still to be encoded', async () => {
     const phone = await createSyncingPhone()
     const id = await addStoredRecording(phone)

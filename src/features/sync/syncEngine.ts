@@ -10,6 +10,7 @@ import { createDownloadDirectory } from './downloadDirectory'
 import { runSyncPass, type SyncProblem } from './runSyncPass'
 import {
   EMPTY_SYNC_SUMMARY,
+  hasUnsyncedItems,
   readSyncSummary,
   updateSyncStates,
   type SyncSummary,
@@ -129,6 +130,7 @@ export function createSyncEngine(core: AppCore): SyncEngine {
   // A running pass writes these tables itself, and looks at the queue when it ends.
   const changeObserver = createSerialRunner(async () => {
     if (pauseCount > 0 || passController || !isEnabled()) return
+    if (!(await hasUnsyncedItems(database))) return
     const previousCount = status.getState().queuedCount
     await refreshStatus()
     const { queuedCount, problem } = status.getState()

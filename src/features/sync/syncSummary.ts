@@ -34,6 +34,12 @@ export const QUEUED_ITEMS = `
   FROM sync_items LEFT JOIN recordings USING (id)
   WHERE object_name IS NULL AND NOT has_error AND pending_quality IS NULL`
 
+/** Reads one index entry, so it can follow every write to the library. */
+export async function hasUnsyncedItems(database: Database): Promise<boolean> {
+  const sql = 'SELECT EXISTS (SELECT 1 FROM sync_items WHERE object_name IS NULL AND has_error = 0)'
+  return (await queryNumber(database, sql)) === 1
+}
+
 export async function readSyncSummary(database: Database): Promise<SyncSummary> {
   const activeKey = await findActiveKey(database)
   const countItems = (condition: string): Promise<number> =>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { BottomBar, Button, EmptyState, type IconName, Screen, ScreenHeader } from '@/components'
+import { BottomBar, Button, EmptyState, type IconName, Screen, ScreenHeader, Spinner } from '@/components'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useSetting } from '@/features/settings/useSetting'
@@ -29,9 +29,15 @@ export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): Rea
   const state = useSyncStatus((status) => selectEncryptionState(status, isSyncEnabled))
   const keyId = useSyncStatus(({ activeKey }) => activeKey?.keyId)
   const isCodeSaved = useSyncStatus(({ activeKey }) => activeKey?.isCodeSaved === true)
+  const hasProblem = useSyncStatus(({ problem }) => problem !== null)
+
+  /** The user may have left while the work ran. */
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack()
+  }
 
   async function confirmCodeSaved(): Promise<void> {
-    await markRecoveryCodeSaved(runtime).then(() => navigation.goBack(), showError)
+    await markRecoveryCodeSaved(runtime).then(closeScreen, showError)
   }
 
   function renderFooter(): ReactElement | undefined {
@@ -63,8 +69,8 @@ export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): Rea
         message={t(`encryption.${state}.message`, { provider: runtime.cloudStore.providerName })}
         style={styles.introduction}
       />
-      {state === 'preparing' && <SyncBanner />}
-      {state === 'locked' && <JoinForm onJoined={() => navigation.goBack()} />}
+      {state === 'preparing' && (hasProblem ? <SyncBanner /> : <Spinner />)}
+      {state === 'locked' && <JoinForm onJoined={closeScreen} />}
       {state !== 'preparing' && keyId && (
         <RecoveryCodeCard
           key={keyId}

@@ -52,6 +52,16 @@ export function listCloudKeyIds(database: Database): Promise<string[]> {
   )
 }
 
+/** Returns the code of cloud data besides the active key's, if iCloud Keychain has brought it. */
+export async function findOtherRecoveryCode(core: AppCore): Promise<string | null> {
+  const activeKey = await findActiveKey(core.database)
+  for (const keyId of await listCloudKeyIds(core.database)) {
+    const recoveryCode = keyId === activeKey?.keyId ? null : await core.keyStore.readKey(keyId)
+    if (recoveryCode) return recoveryCode
+  }
+  return null
+}
+
 export function listRetiredKeyIds(database: Database): Promise<string[]> {
   return queryStrings(database, 'SELECT key_id AS value FROM sync_keys WHERE is_retired')
 }
@@ -86,12 +96,10 @@ export async function selectRecoveryCode(core: AppCore): Promise<string | null> 
     const recoveryCode = await core.keyStore.readKey(activeKey.keyId)
     if (recoveryCode) return recoveryCode
   }
-  // iCloud Keychain may have brought the key from another phone.
-  for (const keyId of cloudKeyIds) {
-    const recoveryCode = await core.keyStore.readKey(keyId)
-    if (!recoveryCode) continue
-    await activateKey(core, recoveryCode, { isCodeSaved: true })
-    return recoveryCode
+  const otherCode = await findOtherRecoveryCode(core)
+  if (otherCode) {
+    await activateKey(core, otherCode, { isCodeSaved: true })
+    return otherCode
   }
   if (cloudKeyIds.length > 0) return null
 

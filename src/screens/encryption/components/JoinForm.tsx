@@ -6,6 +6,9 @@ import { Button, TextField, useToast } from '@/components'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { describeError } from '@/features/errors/userFacingError'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
+import { splitRecoveryCode } from '@/features/sync/cloud/recoveryCode'
+import { findOtherRecoveryCode } from '@/features/sync/cloud/syncKeys'
 import { eraseUnreadableCloudData, joinWithRecoveryCode } from '@/features/sync/syncActions'
 import { spacing } from '@/theme'
 
@@ -17,9 +20,15 @@ export function JoinForm({ onJoined }: { onJoined: () => void }): ReactElement {
   const runtime = useRuntime()
   const { showToast } = useToast()
   const showError = useErrorToast()
-  const [typedCode, setTypedCode] = useState('')
+  const { data: keychainCode } = useDatabaseQuery({
+    queryKey: ['otherRecoveryCode'],
+    tables: ['cloud_objects', 'sync_keys'],
+    queryFn: findOtherRecoveryCode,
+  })
+  const [typedCode, setTypedCode] = useState<string | null>(null)
+  const code = typedCode ?? splitRecoveryCode(keychainCode ?? '').join('-')
   const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: () => joinWithRecoveryCode(runtime, typedCode),
+    mutationFn: () => joinWithRecoveryCode(runtime, code),
     onSuccess() {
       showToast({ message: t('encryption.joined') })
       onJoined()
@@ -41,7 +50,7 @@ export function JoinForm({ onJoined }: { onJoined: () => void }): ReactElement {
       <TextField
         label={t('encryption.code')}
         placeholder="XXXX-XXXX-XXXX-…"
-        value={typedCode}
+        value={code}
         error={error && describeError(error)}
         maxLength={MAX_INPUT_LENGTH}
         readOnly={isPending}

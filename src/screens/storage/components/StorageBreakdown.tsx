@@ -64,7 +64,8 @@ export function StorageBreakdown({
             leading={<View style={[styles.dot, getFill(category)]} />}
             label={t(`storage.categories.${category}`)}
             value={formatFileSize(bytesByCategory[category])}
-            onPress={category === 'recentlyDeleted' ? onOpenRecentlyDeleted : undefined}
+            {...(category === 'recentlyDeleted'
+ ? { onPress: onOpenRecentlyDeleted } : { trailing: <View style={styles.chevronSpace} /> })}
           />
         ))}
       </RowGroup>
@@ -76,6 +77,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, marginBottom: spacing.md, padding: spacing.lg },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   bar: { flexDirection: 'row', gap: 2, height: 12, borderRadius: radii.full, overflow: 'hidden' },
+  chevronSpace: { width: 16 },
   part: { flexBasis: 4 },
   dot: { width: 10, height: 10, marginHorizontal: spacing.xs, borderRadius: radii.full },
 })
