@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { BottomBar, Button, EmptyState, type IconName, Screen, ScreenHeader, Spinner } from '@/components'
+import {
+  BottomBar,
+  Button,
+  EmptyState,
+  type IconName,
+  Screen,
+  ScreenHeader,
+  Spinner,
+} from '@/components'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useSetting } from '@/features/settings/useSetting'

@@ -65,7 +65,8 @@ export function StorageBreakdown({
             label={t(`storage.categories.${category}`)}
             value={formatFileSize(bytesByCategory[category])}
             {...(category === 'recentlyDeleted'
- ? { onPress: onOpenRecentlyDeleted } : { trailing: <View style={styles.chevronSpace} /> })}
+              ? { onPress: onOpenRecentlyDeleted }
+              : { trailing: <View style={styles.chevronSpace} /> })}
           />
         ))}
       </RowGroup>
