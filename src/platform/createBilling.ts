@@ -11,7 +11,6 @@ import {
 } from 'react-native-iap'
 import { PRO_PRODUCT_ID, type Billing, type StorePurchase } from '@/services/billing'
 
-/** Google Play can drop the connection unannounced, so every call connects first. */
 async function connectToStore(): Promise<void> {
   if (!(await initConnection())) throw new Error('initConnection returned false')
 }
@@ -19,6 +18,18 @@ async function connectToStore(): Promise<void> {
 export function createBilling(): Billing {
   // `finishTransaction` takes the library's own object.
   const purchasesById = new Map<string, Purchase>()
+  let connection: Promise<void> | null = null
+
+  /** Google Play drops the connection unannounced, so the call after any failure connects again. */
+  async function callStore<Result>(call: () => Promise<Result>): Promise<Result> {
+    try {
+      await (connection ??= connectToStore())
+      return await call()
+    } catch (error) {
+      connection = null
+      throw error
+    }
+  }
 
   function registerPurchase(purchase: Purchase): StorePurchase {
     purchasesById.set(purchase.id, purchase)
@@ -33,38 +44,39 @@ export function createBilling(): Billing {
 
   return {
     async getProduct() {
-      await connectToStore()
-      const products = await fetchProducts({ skus: [PRO_PRODUCT_ID], type: 'in-app' })
-      return products?.[0] ?? null
+      const products = await callStore(() =>
+        fetchProducts({ skus: [PRO_PRODUCT_ID], type: 'in-app' })
+      )
+      // For a product that Google Play did not return, the library gives one without a price.
+      const displayPrice = products?.[0]?.displayPrice
+      return displayPrice ? { displayPrice } : null
     },
     async buyProduct() {
-      await connectToStore()
-      await requestPurchase({
-        type: 'in-app',
-        request: { apple: { sku: PRO_PRODUCT_ID }, google: { skus: [PRO_PRODUCT_ID] } },
-      })
+      const request = { apple: { sku: PRO_PRODUCT_ID }, google: { skus: [PRO_PRODUCT_ID] } }
+      await callStore(() => requestPurchase({ type: 'in-app', request }))
     },
-    async restorePurchases() {
-      await connectToStore()
-      await restorePurchases()
-    },
+    restorePurchases: () => callStore(restorePurchases),
     async getCurrentEntitlement() {
-      await connectToStore()
-      const purchases = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: true })
+      const purchases = await callStore(() =>
+        getAvailablePurchases({ onlyIncludeActiveItemsIOS: true })
+      )
       const purchase = purchases.find(({ productId }) => productId === PRO_PRODUCT_ID)
       return purchase ? registerPurchase(purchase) : null
     },
     async finishPurchase(purchaseId) {
       const purchase = purchasesById.get(purchaseId)
       if (!purchase) throw new RangeError(`purchaseId (${purchaseId}) is unknown`)
-      await finishTransaction({ purchase, isConsumable: false })
+      await callStore(() => finishTransaction({ purchase, isConsumable: false }))
     },
     subscribeToPurchases({ onPurchase, onFailure }) {
       const subscriptions = [
         purchaseUpdatedListener((purchase) => {
           if (purchase.productId === PRO_PRODUCT_ID) onPurchase(registerPurchase(purchase))
         }),
-        purchaseErrorListener(onFailure),
+        purchaseErrorListener((failure) => {
+          connection = null
+          onFailure(failure)
+        }),
       ]
       return () => subscriptions.forEach((subscription) => subscription.remove())
     },
