@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plurals.
+import 'intl-pluralrules'
 import { createInstance } from 'i18next'
 import type { Locale } from '@/services/environment'
 import { en } from './locales/en'
