@@ -41,7 +41,7 @@ export function AutomationHelpScreen({ navigation }: ScreenProps<'AutomationHelp
 }
 
 const styles = StyleSheet.create({
-  intro: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  intro: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.xs },
   introText: { flex: 1 },
   privacy: { marginTop: spacing.xl },
 })
