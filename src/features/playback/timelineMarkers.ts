@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next'
 import type { Marker } from '@/features/recordings/markers'
 import { mapToEditedTime, type Timeline } from '@/features/timeline/timeline'
+import { i18n } from '@/i18n'
 
 export interface TimelineMarker extends Marker {
   editedTimeMs: number
@@ -12,7 +13,7 @@ export interface TimelineMarker extends Marker {
 export function mapMarkersToTimeline(
   markers: Marker[],
   timeline: Timeline,
-  t: TFunction<'detail'>
+  t: TFunction<'detail'> = i18n.getFixedT(null, 'detail')
 ): TimelineMarker[] {
   return markers.map((marker, index) => ({
     ...marker,
