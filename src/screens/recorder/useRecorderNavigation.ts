@@ -1,4 +1,6 @@
-import { useEffect } from 'react'
+import { usePreventRemove } from '@react-navigation/native'
+import { useEffect, useRef } from 'react'
+import { useRecorderState } from '@/features/recorder/useRecorder'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import type { ScreenProps } from '@/navigation/routes'
 
@@ -22,18 +24,18 @@ export function useRecorderNavigation({ navigation, route }: ScreenProps<'Record
     [navigation, recorder]
   )
 
-  useEffect(() => {
-    let isConfirming = false
-    return navigation.addListener('beforeRemove', (event) => {
-      const { status } = recorder.state.getState()
-      if (status === 'idle') return recorder.dismissError()
-      event.preventDefault()
-      if (isConfirming || status === 'saving') return
-      isConfirming = true
-      void recorder.discardRecording().then((isDiscarded) => {
-        isConfirming = false
-        if (isDiscarded && navigation.isFocused()) navigation.dispatch(event.data.action)
-      })
-    })
-  }, [navigation, recorder])
+  useEffect(() => () => recorder.dismissError(), [recorder])
+
+  const hasTake = useRecorderState((state) => state.status !== 'idle')
+  const isConfirming = useRef(false)
+  usePreventRemove(hasTake, async ({ data: { action } }) => {
+    // `hasTake` is one render behind when a saved take replaces the screen.
+    const { status } = recorder.state.getState()
+    if (status === 'idle') return navigation.dispatch(action)
+    if (isConfirming.current || status === 'saving') return
+    isConfirming.current = true
+    const isDiscarded = await recorder.discardRecording()
+    isConfirming.current = false
+    if (isDiscarded && navigation.isFocused()) navigation.dispatch(action)
+  })
 }
