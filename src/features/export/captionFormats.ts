@@ -1,7 +1,14 @@
 import type { Cue } from './cues'
 
 const WORD_JOINER = '\u2060'
-const VTT_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' }
+
+/** Players that convert captions to ASS read a backslash and N as a line break. */
+const VTT_ESCAPES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '\\': `\\${WORD_JOINER}`,
+}
 
 function padNumber(value: number, digitCount: number): string {
   return String(Math.floor(value)).padStart(digitCount, '0')
@@ -26,7 +33,7 @@ function escapeSrtText(text: string): string {
 }
 
 function escapeVttText(text: string): string {
-  return text.replace(/[&<>]/g, (character) => VTT_ENTITIES[character] ?? character)
+  return text.replace(/[&<>\\]/g, (character) => VTT_ESCAPES[character] ?? character)
 }
 
 export function formatSrt(cues: Cue[]): string {

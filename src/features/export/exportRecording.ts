@@ -1,5 +1,6 @@
 import { requirePro } from '@/features/billing/entitlement'
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
+import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
 import { leaseOriginal } from '@/features/enhancement/sourceAudio'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { runWithLease } from '@/features/files/lease'
@@ -147,6 +148,25 @@ async function writeAudioFile(
   })
 }
 
+async function writeFiles(
+  core: AppCore,
+  request: RecordingExportRequest,
+  options: TaskOptions
+): Promise<ExportResult> {
+  const recording = await readRecording(core.database, request.recordingId)
+  const directory = await createTemporaryDirectory(core.fileSystem)
+  const job = { core, recording, directory, options }
+  try {
+    const textFiles = await writeTextFiles(job, request)
+    const { files, measurement } = await writeAudioFile(job, request)
+    throwIfAborted(options.signal)
+    return { files: [...files, ...textFiles], measurement }
+  } catch (error) {
+    await core.fileSystem.deletePath(directory)
+    throw error
+  }
+}
+
 /**
  * Writes the requested files into a new temporary directory, for the share sheet. Rejects with a
  * `ProRequiredError` for a locked format. A failed or cancelled export leaves no file.
@@ -162,16 +182,5 @@ export async function exportRecording(
       : request.textFormats.find((id) => TEXT_FORMATS[id].requiresPro)
   if (proFormat) await requirePro(core.database, `${proFormat} export`)
 
-  const recording = await readRecording(core.database, request.recordingId)
-  const directory = await createTemporaryDirectory(core.fileSystem)
-  const job = { core, recording, directory, options }
-  try {
-    const textFiles = await writeTextFiles(job, request)
-    const { files, measurement } = await writeAudioFile(job, request)
-    throwIfAborted(options.signal)
-    return { files: [...files, ...textFiles], measurement }
-  } catch (error) {
-    await core.fileSystem.deletePath(directory)
-    throw error
-  }
+  return retryAfterPurge(() => writeFiles(core, request, options))
 }
