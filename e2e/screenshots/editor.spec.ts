@@ -1,10 +1,19 @@
-import { getButton, getWord, openEditor, openTranscriptTab, runSmartTrim } from '../steps/editor'
-import { getRecordingRow } from '../steps/library'
+import {
+  getButton,
+  getWord,
+  openEditor,
+  openLoudRecording,
+  openSyncingRecording,
+  openTranscriptTab,
+  receiveSyncedChange,
+  runSmartTrim,
+  SYNCED_EDIT_SQL,
+} from '../steps/editor'
+import { openSampleRecording } from '../steps/speech'
 import { expect, test } from '../support/fixtures'
 
 test('waveform', async ({ app, page, captureScreen }) => {
-  await app.launch({ seedsSampleLibrary: true })
-  await getRecordingRow(page, 'Sourdough reel, take 3').click()
+  await openSampleRecording(app)
   await openEditor(page)
   await captureScreen('editor')
 
@@ -21,11 +30,13 @@ test('waveform', async ({ app, page, captureScreen }) => {
   await getButton(page, 'Split').click()
   await getButton(page, 'Select part 2').click()
   await captureScreen('editor-part')
+
+  await getButton(page, 'More actions').click()
+  await captureScreen('editor-menu')
 })
 
 test('transcript', async ({ app, page, captureScreen }) => {
-  await app.launch({ seedsSampleLibrary: true })
-  await getRecordingRow(page, 'Sourdough reel, take 3').click()
+  await openSampleRecording(app)
   await openEditor(page)
   await openTranscriptTab(page)
   await getWord(page, 'very').click()
@@ -38,4 +49,41 @@ test('transcript', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: /^Review/ }).click()
   await expect(page.getByRole('dialog', { name: 'Suggested cuts' })).toBeVisible()
   await captureScreen('editor-suggestions')
+})
+
+test('loud room', async ({ app, page, captureScreen }) => {
+  await openLoudRecording(app)
+  await openEditor(page)
+  await getButton(page, 'Smart Trim').click()
+  await expect(page.getByRole('alertdialog')).toBeVisible()
+  await captureScreen('editor-loud-room')
+})
+
+test('no transcript, and edits from another phone', async ({ app, page, captureScreen }) => {
+  await openSyncingRecording(app, { transcriber: 'unsupported' })
+  await openEditor(page)
+  await getButton(page, 'Fade in').click()
+  await receiveSyncedChange(app, SYNCED_EDIT_SQL)
+  await expect(getButton(page, 'Use those edits instead')).toBeVisible()
+  await captureScreen('editor-conflict')
+
+  await getButton(page, 'Use those edits instead').click()
+  await openTranscriptTab(page)
+  await expect(getButton(page, 'Edit the waveform')).toBeVisible()
+  await captureScreen('editor-no-transcript')
+})
+
+test('analysis', async ({ app, page, captureScreen }) => {
+  await openSyncingRecording(app, { freeSpace: 'critical' })
+  await getButton(page, 'Edit').click()
+  await expect(page.getByText('can’t be edited right now')).toBeVisible()
+  await captureScreen('editor-error')
+
+  await app.setControls({ freeSpace: 'real' })
+  await page.evaluate(() => {
+    window.preview!.services.audioProcessor.analyzeSource = () => new Promise(() => undefined)
+  })
+  await getButton(page, 'Retry').click()
+  await expect(page.getByText('Preparing the waveform…')).toBeVisible()
+  await captureScreen('editor-analyzing')
 })

@@ -1,10 +1,10 @@
+import { openSyncingRecording } from '../steps/editor'
 import { openExportSheet, startExport } from '../steps/export'
-import { getRecordingRow } from '../steps/library'
+import { openSampleRecording } from '../steps/speech'
 import { expect, test } from '../support/fixtures'
 
 test('export sheet', async ({ app, page, captureScreen }) => {
-  await app.launch({ seedsSampleLibrary: true })
-  await getRecordingRow(page, 'Sourdough reel, take 3').click()
+  await openSampleRecording(app)
   await openExportSheet(page)
   await page.getByRole('radio', { name: 'Social video' }).click()
   await page.getByRole('checkbox', { name: 'TXT' }).click()
@@ -22,4 +22,12 @@ test('export sheet', async ({ app, page, captureScreen }) => {
   await app.setControls({ audioProcessor: 'real' })
   await app.takeSharedFiles()
   await captureScreen('export-result')
+})
+
+test('no transcript and no space', async ({ app, page, captureScreen }) => {
+  await openSyncingRecording(app, { transcriber: 'unsupported', freeSpace: 'critical' })
+  await openExportSheet(page)
+  await startExport(page)
+  await expect(page.getByText('Nothing was exported')).toBeVisible()
+  await captureScreen('export-error')
 })

@@ -1,5 +1,16 @@
+import { join } from 'node:path'
 import { expect, type Page } from '@playwright/test'
+import { decodeWithFfmpeg } from '@dev/engine/ffmpeg'
+import { generateNoise, subtractSignals } from '@dev/engine/signals'
+import type { LaunchOptions } from '@dev/preview/previewApi'
+import { importSampleRecording } from '@dev/samples/sampleRecording'
+import { addTestRecording } from '@dev/testing/testRecordings'
 import type { AppDriver } from '../support/AppDriver'
+import { openSampleRecording } from './speech'
+
+/** For `receiveSyncedChange`. */
+export const SYNCED_EDIT_SQL = `UPDATE recordings
+  SET edits = '[{"type":"cut","startMs":20000,"endMs":30000,"params":{},"order":1}]'`
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true })
@@ -84,4 +95,25 @@ export async function readSavedEdits(app: AppDriver) {
   )
   const edits: { type: string; startMs: number; endMs: number }[] = JSON.parse(row!.edits)
   return { edits, sourceDurationMs: row!.durationMs, editedDurationMs: row!.editedMs }
+}
+
+/** Opens Recording Detail of the speech sample, mixed with noise above Smart Trim's threshold. */
+export async function openLoudRecording(app: AppDriver) {
+  const speech = await decodeWithFfmpeg(join(__dirname, '../../dev/samples/speech.wav'))
+  const samples = subtractSignals(generateNoise({ seconds: 12, levelDb: -42 }), speech)
+  await openSampleRecording(app, {}, (headlessApp) => addTestRecording(headlessApp, { samples }))
+}
+
+/** Opens Recording Detail of the speech sample, whose render stalls until `receiveSyncedChange`. */
+export function openSyncingRecording(app: AppDriver, controls: LaunchOptions['controls'] = {}) {
+  return openSampleRecording(app, { ...controls, audioProcessor: 'stalled' }, (headlessApp) => {
+    headlessApp.jobQueue.pauseJobs()
+    return importSampleRecording(headlessApp)
+  })
+}
+
+/** Writes as sync would. The stalled render then finishes, which makes the app read the row again. */
+export async function receiveSyncedChange(app: AppDriver, sql: string) {
+  await app.executeQuery(sql)
+  await app.setControls({ audioProcessor: 'real' })
 }

@@ -3,8 +3,8 @@ import type { NewEdit } from '@/features/edits/editHistory'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import type { Timeline } from '@/features/timeline/timeline'
-import { formatSeconds } from '@/i18n/format'
 import { useEditor } from './EditorContext'
+import { formatLength } from './formatLength'
 
 type EditNotice = 'cut' | 'trimmed' | 'split' | 'fadeIn' | 'fadeOut' | 'smartTrimmed'
 type ApplyEdits = (notice: EditNotice, buildEdits: (timeline: Timeline) => NewEdit[]) => void
@@ -26,6 +26,6 @@ export function useApplyEdits(): ApplyEdits {
     }
     const removedMs = timeline.durationMs - session.state.getState().timeline.durationMs
     haptics.playHaptic('light')
-    session.setNotice(t(`notices.${notice}`, { duration: formatSeconds(removedMs) }))
+    session.setNotice(t(`notices.${notice}`, { duration: formatLength(removedMs) }))
   }
 }

@@ -36,10 +36,14 @@ export function EditorContent(): ReactElement {
   const hasConflict = useSessionState((state) => state.hasConflict)
   const leaveScreen = useLeaveConfirmation(useSessionState(hasUnsavedEdits), t('discardMessage'))
 
-  const notice = useSessionState((state) => state.notice)
-  useEffect(() => {
-    if (notice) announce(notice)
-  }, [notice])
+  // A render would miss a notice that is cleared and set again in one tick, as by two Undos.
+  useEffect(
+    () =>
+      session.state.subscribe(({ notice }, previousState) => {
+        if (notice && notice !== previousState.notice) announce(notice)
+      }),
+    [session]
+  )
 
   const playbackError = usePlayerState(player, (state) => state.error)
   useEffect(() => {

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components'
 import { getRangeDurationMs } from '@/features/timeline/timeRange'
-import { formatPreciseDuration, formatSeconds } from '@/i18n/format'
+import { formatPreciseDuration } from '@/i18n/format'
 import { MAX_BAR_TEXT_SCALE } from '@/theme'
 import { useSessionState } from '../EditorContext'
+import { formatLength } from '../formatLength'
 
 /** Shows the selection, or else the outcome of the last action, or else the length. */
 export function StatusLine(): ReactElement {
@@ -17,7 +18,7 @@ export function StatusLine(): ReactElement {
   const selectionText =
     selection &&
     t('status.selection', {
-      duration: formatSeconds(getRangeDurationMs(selection)),
+      duration: formatLength(getRangeDurationMs(selection)),
       start: formatPreciseDuration(selection.startMs),
       end: formatPreciseDuration(selection.endMs),
     })

@@ -20,6 +20,7 @@ import { Transport } from '../components/Transport'
 import { useEditor, useSessionState } from '../EditorContext'
 import { useApplyEdits } from '../useApplyEdits'
 import { SuggestionSheet } from './SuggestionSheet'
+import { useFollowedList } from './useFollowedList'
 import { WordLine } from './WordLine'
 
 /** The selected words are those inside the session's selection, so both tabs show the same one. */
@@ -32,6 +33,7 @@ export function TranscriptEditor({ transcript }: { transcript: Transcript }): Re
   const selection = useSessionState((state) => state.selection)
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const { segments } = transcript
+  const listRef = useFollowedList(segments)
   const [initialIndex] = useState(() => {
     const sourceTimeMs = mapToSourceTime(timeline, selection?.startMs ?? player.getPositionMs())
     return findLastIndexAtOrBefore(segments, sourceTimeMs, (segment) => segment.startMs)
@@ -68,6 +70,7 @@ export function TranscriptEditor({ transcript }: { transcript: Transcript }): Re
   return (
     <>
       <FlashList
+        ref={listRef}
         data={segments}
         renderItem={renderLine}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}

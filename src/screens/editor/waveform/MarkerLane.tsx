@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AppPressable, AppText, Badge } from '@/components'
 import type { LaneItem, PlacedLaneItem } from '@/features/edits/laneItems'
-import { formatSeconds, formatSpokenDuration } from '@/i18n/format'
+import { formatSpokenDuration } from '@/i18n/format'
 import { createThemedStyles, MAX_BAR_TEXT_SCALE, MIN_TOUCH_SIZE, radii } from '@/theme'
 import { useEditor } from '../EditorContext'
+import { formatLength } from '../formatLength'
 import { TimeAnchor } from './TimeAnchor'
 import type { ViewportController } from './useViewport'
 
@@ -21,7 +22,9 @@ const MAX_BADGE_TEXT_SCALE = 1.5
 
 /** An estimate from the length of the label, so that no chip needs measuring. */
 export function estimateChipWidth(item: LaneItem, textScale: number): number {
-  const characterCount = item.kind === 'marker' ? Math.min(item.name.length + 1, 18) : 11
+  const isLongCut = item.kind === 'cut' && item.removedMs >= 10_000
+  const otherCount = isLongCut ? 11 : 8
+  const characterCount = item.kind === 'marker' ? Math.min(item.name.length + 1, 18) : otherCount
   return 32 + 6.2 * characterCount * Math.min(textScale, MAX_BADGE_TEXT_SCALE)
 }
 
@@ -46,7 +49,7 @@ export function MarkerLane({
   function getLabel(item: LaneItem): string {
     if (item.kind === 'marker') return item.name
     if (item.kind === 'split') return t('lane.split')
-    return t('lane.cut', { duration: formatSeconds(item.removedMs) })
+    return t('lane.cut', { duration: formatLength(item.removedMs) })
   }
 
   function handlePress({ kind, timeMs }: LaneItem): void {

@@ -1,11 +1,14 @@
 import { type ReactElement, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnUI } from 'react-native-worklets'
+import { announce } from '@/components'
 import { createSelection } from '@/features/edits/selection'
 import { getTickIntervalMs } from '@/features/edits/viewport'
 import { mapMarkersToTimeline } from '@/features/playback/timelineMarkers'
 import { useMarkers } from '@/features/recordings/useRecording'
+import { formatSeconds } from '@/i18n/format'
 import { AddMarkerButton } from '@/screens/recording-detail/markers/AddMarkerButton'
 import { MarkerSheet } from '@/screens/recording-detail/markers/MarkerSheet'
 import type { AudioAnalysis } from '@/services/audioProcessor'
@@ -28,6 +31,7 @@ const PLAYHEAD_STEP_WIDTH = 30
 const HANDLE_STEP_WIDTH = 3
 
 export function WaveformTab({ analysis }: { analysis: AudioAnalysis }): ReactElement {
+  const { t } = useTranslation('editor')
   const { recording, session, player } = useEditor()
   const isCompact = useIsCompact()
   const insets = useSafeAreaInsets()
@@ -50,6 +54,7 @@ export function WaveformTab({ analysis }: { analysis: AudioAnalysis }): ReactEle
     const selection = createSelection(player.getPositionMs(), lengthMs, durationMs)
     player.pause()
     session.setSelection(selection)
+    announce(t('selection.selected', { duration: formatSeconds(Math.min(lengthMs, durationMs)) }))
     scheduleOnUI(controller.revealRange, selection)
   }
 

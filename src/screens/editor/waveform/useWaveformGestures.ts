@@ -21,6 +21,8 @@ import type { Cursors } from './useCursors'
 import type { ViewportController } from './useViewport'
 
 const LONG_PRESS_MS = 350
+/** A long press selects this many points at once, so that both handles show beside the finger. */
+const NEW_SELECTION_WIDTH = 32
 /** While dragging, the session and the player receive the position no more often than this. */
 const REPORT_INTERVAL_MS = 100
 /** Points per millisecond, while a drag rests at an edge of the waveform. */
@@ -139,7 +141,7 @@ export function useWaveformGestures(
       // A handle or the playhead that is held before it is dragged stays the target.
       if (drag.get().kind === 'scroll') {
         const anchorMs = clamp(drag.get().anchorMs, 0, durationMs)
-        drag.set({ kind: 'selection', anchorMs, offsetX: 0 })
+        drag.set({ kind: 'selection', anchorMs, offsetX: NEW_SELECTION_WIDTH })
       }
       startDrag(x)
     },

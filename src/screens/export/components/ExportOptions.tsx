@@ -1,23 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import {
-  AppText,
-  Chip,
-  IconTile,
-  ListRow,
-  RowGroup,
-  SectionTitle,
-  SegmentedControl,
-} from '@/components'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { AppText, Chip, SectionTitle, SegmentedControl } from '@/components'
 import { useProGate } from '@/features/billing/useProGate'
 import type { ExportChoices } from '@/features/export/exportChoices'
 import { TEXT_FORMAT_IDS, TEXT_FORMATS, type TextFormatId } from '@/features/export/textFormats'
 import type { TextAvailability } from '@/features/export/useTextAvailability'
-import { getFileExtension } from '@/features/files/originalFiles'
 import type { Recording } from '@/features/recordings/recording'
-import { formatDuration, formatFileSize } from '@/i18n/format'
-import { spacing } from '@/theme'
+import { SCREEN_MARGIN, spacing } from '@/theme'
+import { OriginalCard } from './OriginalCard'
 import { OutputProfileGrid } from './OutputProfileGrid'
 
 interface ExportOptionsProps {
@@ -62,31 +53,26 @@ export function ExportOptions({
         onChange={(source) => onChange({ source })}
       />
 
-      {isEnhanced ? (
-        <>
-          <SectionTitle title={t('outputProfiles.label')} style={styles.sectionTitle} />
-          <OutputProfileGrid
-            value={choices.outputProfileId}
-            isDisabled={isDisabled || choices.enhancedFormat === 'none'}
-            onChange={(outputProfileId) => onChange({ outputProfileId })}
-          />
-        </>
-      ) : (
-        <RowGroup style={styles.original}>
-          <ListRow
-            leading={<IconTile icon="file-audio" />}
-            label={t('source.originalTitle')}
-            description={t('source.originalDetails', {
-              format: getFileExtension(recording.originalPath).toUpperCase(),
-              duration: formatDuration(recording.durationMs),
-              size: formatFileSize(recording.originalSizeBytes),
-            })}
-          />
-        </RowGroup>
-      )}
-      <AppText variant="caption" color="textTertiary" style={styles.hint}>
-        {t(isEnhanced ? 'outputProfiles.hint' : 'source.originalHint')}
-      </AppText>
+      <View style={styles.sourceSection}>
+        <SectionTitle
+          title={t(isEnhanced ? 'outputProfiles.label' : 'source.originalLabel')}
+          style={styles.sectionTitle}
+        />
+        {isEnhanced ? (
+          <>
+            <OutputProfileGrid
+              value={choices.outputProfileId}
+              isDisabled={isDisabled || choices.enhancedFormat === 'none'}
+              onChange={(outputProfileId) => onChange({ outputProfileId })}
+            />
+            <AppText variant="caption" color="textTertiary" style={styles.hint}>
+              {t('outputProfiles.hint')}
+            </AppText>
+          </>
+        ) : (
+          <OriginalCard recording={recording} />
+        )}
+      </View>
 
       <SectionTitle title={t('audio.label')} style={styles.sectionTitle} />
       {isEnhanced ? (
@@ -114,7 +100,13 @@ export function ExportOptions({
 
       <SectionTitle title={t('text.label')} style={[styles.sectionTitle, styles.textTitle]} />
       {textAvailability === 'available' ? (
-        <View style={styles.chips}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          alwaysBounceHorizontal={false}
+          style={styles.chipRow}
+          contentContainerStyle={styles.chips}
+        >
           {TEXT_FORMAT_IDS.map((id) => (
             <Chip
               key={id}
@@ -125,7 +117,7 @@ export function ExportOptions({
               onPress={() => toggleTextFormat(id)}
             />
           ))}
-        </View>
+        </ScrollView>
       ) : (
         <AppText variant="secondary" color="textSecondary" style={styles.noText}>
           {t(`text.${textAvailability}`)}
@@ -138,8 +130,10 @@ export function ExportOptions({
 const styles = StyleSheet.create({
   sectionTitle: { paddingTop: spacing.lg },
   textTitle: { paddingBottom: 2 },
-  original: { marginTop: spacing.lg },
+  // One height for both sources keeps the control above from moving under the finger.
+  sourceSection: { minHeight: 194 },
   hint: { marginTop: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  chipRow: { marginHorizontal: -SCREEN_MARGIN },
+  chips: { gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN },
   noText: { marginTop: spacing.xs },
 })

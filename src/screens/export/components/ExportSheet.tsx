@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { announce, AppText, Banner, Button, ProgressBar, SheetScreen } from '@/components'
+import { announce, Banner, Button, SheetScreen } from '@/components'
 import { ProRequiredError } from '@/features/billing/entitlement'
 import { useProGate } from '@/features/billing/useProGate'
 import { describeError } from '@/features/errors/userFacingError'
@@ -18,6 +18,7 @@ import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
 import { hasErrorCode } from '@/services/serviceError'
 import { spacing } from '@/theme'
 import { ExportOptions } from './ExportOptions'
+import { ExportProgress } from './ExportProgress'
 import { ExportSummary } from './ExportSummary'
 
 interface ExportSheetProps {
@@ -84,19 +85,7 @@ export function ExportSheet({ recording, onClose }: ExportSheetProps): ReactElem
         </View>
       )
     }
-    if (fraction !== null) {
-      return (
-        <View style={styles.row}>
-          <View style={styles.progress}>
-            <AppText variant="secondary" weight="medium" maxScale={1.5}>
-              {t('progress')}
-            </AppText>
-            <ProgressBar label={t('progress')} fraction={fraction} />
-          </View>
-          <Button variant="neutral" label={t('common:cancel')} onPress={cancelTask} />
-        </View>
-      )
-    }
+    if (fraction !== null) return <ExportProgress fraction={fraction} onCancel={cancelTask} />
     return (
       <Button
         icon={fileCount > 0 ? 'share' : undefined}
@@ -142,5 +131,4 @@ export function ExportSheet({ recording, onClose }: ExportSheetProps): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  progress: { flex: 1, gap: spacing.sm, paddingRight: spacing.sm },
 })
