@@ -32,6 +32,7 @@ const HANDLE_STEP_WIDTH = 3
 
 export function WaveformTab({ analysis }: { analysis: AudioAnalysis }): ReactElement {
   const { t } = useTranslation('editor')
+  const { t: translateDetail } = useTranslation('detail')
   const { recording, session, player } = useEditor()
   const isCompact = useIsCompact()
   const insets = useSafeAreaInsets()
@@ -43,8 +44,8 @@ export function WaveformTab({ analysis }: { analysis: AudioAnalysis }): ReactEle
 
   const storedMarkers = useMarkers(recording.id).data
   const markers = useMemo(
-    () => mapMarkersToTimeline(storedMarkers ?? [], timeline),
-    [storedMarkers, timeline]
+    () => mapMarkersToTimeline(storedMarkers ?? [], timeline, translateDetail),
+    [storedMarkers, timeline, translateDetail]
   )
   const [isMarkerSheetVisible, setIsMarkerSheetVisible] = useState(false)
   const showMarkerSheet = (): void => setIsMarkerSheetVisible(true)
