@@ -54,12 +54,16 @@ async function findAccessibilityViolations(page: Page) {
     await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') })
   }
   return page.evaluate(async () => {
-    const { violations } = await (window as unknown as { axe: typeof Axe }).axe.run({
-      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
-      resultTypes: ['violations'],
-      // Screen readers on phones scroll a view that has no focusable child.
-      rules: { 'scrollable-region-focusable': { enabled: false } },
-    })
+    const { violations } = await (window as unknown as { axe: typeof Axe }).axe.run(
+      // react-native-web drops the role of a modal that another one covers.
+      { exclude: '[aria-modal]:not([role])' },
+      {
+        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+        resultTypes: ['violations'],
+        // Screen readers on phones scroll a view that has no focusable child.
+        rules: { 'scrollable-region-focusable': { enabled: false } },
+      }
+    )
     return violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.failureSummary}\n${node.html.slice(0, 300)}`)
     )
