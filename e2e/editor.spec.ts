@@ -1,5 +1,8 @@
+import { rmSync } from 'node:fs'
+import { join } from 'node:path'
 import type { Page } from '@playwright/test'
 import { SAMPLE_TITLE } from '@dev/samples/sampleRecording'
+import { listFilesRecursively } from '@dev/testing/storedFiles'
 import {
   cutRange,
   getButton,
@@ -250,4 +253,16 @@ test('the transcript follows playback', async ({ app, page }) => {
   await getButton(page, 'Play').click()
 
   await expect(getWord(page, 'hands.')).toBeInViewport({ timeout: 20_000 })
+})
+
+test('editing continues after the cache is purged in the background', async ({ app, page }) => {
+  await editSample(app)
+  const cacheDirectory = join(app.rootDirectory, 'cache')
+
+  await app.setControls({ appState: 'background' })
+  rmSync(cacheDirectory, { recursive: true })
+  await app.setControls({ appState: 'foreground' })
+
+  await expect.poll(() => listFilesRecursively(cacheDirectory).join()).toContain('.analysis')
+  await runSmartTrim(page)
 })

@@ -77,7 +77,7 @@ async function trimTake(samples: Float32Array) {
 }
 
 describe.each(listCorpusFiles('speech', '.json'))('Smart Trim on %s', (annotationPath) => {
-  describe.each([null, -40, -50])('at %s LUFS (null: as recorded)', (loudnessLufs) => {
+  describe.each([null, -30, -50])('at %s LUFS (null: as recorded)', (loudnessLufs) => {
     async function trimReading() {
       const { samples, speechRanges } = await buildTake(annotationPath, loudnessLufs)
       const { timeline, secondResult } = await trimTake(samples)

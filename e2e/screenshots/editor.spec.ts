@@ -76,7 +76,7 @@ test('no transcript, and edits from another phone', async ({ app, page, captureS
 test('analysis', async ({ app, page, captureScreen }) => {
   await openSyncingRecording(app, { freeSpace: 'critical' })
   await getButton(page, 'Edit').click()
-  await expect(page.getByText('can’t be edited right now')).toBeVisible()
+  await expect(page.getByText('Can’t edit right now')).toBeVisible()
   await captureScreen('editor-error')
 
   await app.setControls({ freeSpace: 'real' })

@@ -11,6 +11,7 @@ export type LaneItem = { key: string; timeMs: number } & (
 export type PlacedLaneItem = LaneItem & { width: number; offsetX: number }
 
 const CHIP_MARGIN = 4
+const LINE_SPACING = 24
 
 /** Returns the markers, then the splits, then each join with the duration that it replaces. */
 export function listLaneItems(timeline: Timeline, markers: TimelineMarker[]): LaneItem[] {
@@ -63,4 +64,15 @@ export function placeLaneItems(
     chips.push({ ...extent, item: { ...item, width, offsetX: left - x } })
   }
   return chips.map((chip) => chip.item).sort((first, second) => first.timeMs - second.timeMs)
+}
+
+/** Returns the times at which the waveform marks an item: at most one in each `LINE_SPACING` points. */
+export function listLineTimesMs(items: LaneItem[], window: RenderWindow): number[] {
+  const timesByCell = new Map<number, number>()
+  for (const { timeMs } of items) {
+    if (timeMs < window.startMs || timeMs > window.endMs) continue
+    const cellIndex = Math.floor(timeMs / window.msPerPoint / LINE_SPACING)
+    if (!timesByCell.has(cellIndex)) timesByCell.set(cellIndex, timeMs)
+  }
+  return [...timesByCell.values()]
 }

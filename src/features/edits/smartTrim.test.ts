@@ -82,6 +82,12 @@ describe('applySmartTrim', () => {
     expect((await readTake()).editedDurationMs).toEqual(near(2000 + 600 + 560))
   })
 
+  it('leaves under 150 ms before the speech of a take at −27 LUFS', async () => {
+    const { runSmartTrim } = await importTake(scaleSignal(buildTake(3, 0), -3.5))
+
+    expect((await runSmartTrim()).edits[0]?.endMs).toBeGreaterThan(2850)
+  })
+
   it('shortens the pause that a cut makes from two short ones', async () => {
     const { runSmartTrim, readTake } = await importTake(buildTake(0, 1, 1, 0), [
       buildTestEdit('cut', 1900, 3100),

@@ -62,6 +62,13 @@ function buildSilenceEdits(
   })
 }
 
+/** The nearer the threshold is to the loudness, the more of a word's soft edge lies under it. */
+function getMarginMs(thresholdDepthDb: number): number {
+  const shortfallDb = Math.max(SAFE_THRESHOLD_DEPTH_DB - thresholdDepthDb, 0)
+  const fraction = shortfallDb / (SAFE_THRESHOLD_DEPTH_DB - MIN_THRESHOLD_DEPTH_DB)
+  return Math.round(NARROW_MARGIN_MS + fraction * (WIDE_MARGIN_MS - NARROW_MARGIN_MS))
+}
+
 function sumDurationsMs(ranges: TimeRange[]): number {
   return ranges.reduce((sumMs, range) => sumMs + getRangeDurationMs(range), 0)
 }
@@ -94,10 +101,8 @@ export async function planSmartTrim(
     findRangesBelow(thresholdDb),
     findRangesBelow(pauseThresholdDb),
   ])
-  const marginMs =
-    loudnessLufs - thresholdDb >= SAFE_THRESHOLD_DEPTH_DB ? NARROW_MARGIN_MS : WIDE_MARGIN_MS
   return {
-    edits: buildSilenceEdits(timeline, silentRanges, marginMs),
+    edits: buildSilenceEdits(timeline, silentRanges, getMarginMs(loudnessLufs - thresholdDb)),
     isRoomTooLoud: sumDurationsMs(silentRanges) <= MIN_SILENT_FRACTION * sumDurationsMs(pauses),
   }
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { buildTestEdit } from '@dev/testing/editArbitraries'
 import { buildTimeline } from '@/features/timeline/timeline'
-import { listLaneItems, placeLaneItems } from './laneItems'
+import { listLaneItems, listLineTimesMs, placeLaneItems } from './laneItems'
 import { getVisibleBars } from './peakTiles'
 import { anchorViewport, convertTimeToX, convertXToTime, getRenderWindow } from './viewport'
 
@@ -70,6 +70,15 @@ describe('lane items', () => {
       { timeMs: 500, removedMs: 1400 },
       { timeMs: 2100, removedMs: 1000 },
     ])
+  })
+
+  it('thins the lines of 2,000 cuts to what the width can show', () => {
+    const cuts = Array.from({ length: 2000 }, (_, index) =>
+      buildTestEdit('cut', index * 20, index * 20 + 10)
+    )
+    const items = listLaneItems(buildTimeline(40_000, cuts), [])
+
+    expect(listLineTimesMs(items, { startMs: 0, endMs: 20_000, msPerPoint: 50 })).toHaveLength(17)
   })
 
   it('shows a marker rather than the cuts that its chip would overlap', () => {

@@ -4,6 +4,7 @@ import { createRecordingSource } from '@/features/playback/recordingSource'
 import { useLease } from '@/features/playback/useLease'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import type { AudioAnalysis } from '@/services/audioProcessor'
+import { logError } from '@/utils/logError'
 import { useEditor } from './EditorContext'
 
 interface EditorAudio {
@@ -36,6 +37,19 @@ export function useEditorAudio(): EditorAudio {
     )
     return () => session.setSourceFactory(null)
   }, [runtime, session, source, title])
+
+  // The system can purge the cache directory while the app is suspended.
+  useEffect(() => {
+    if (!source) return
+    const paths = [source.pcm.path, source.analysis.path]
+    async function reloadPurgedFiles(): Promise<void> {
+      const arePresent = await Promise.all(paths.map((path) => runtime.fileSystem.hasFile(path)))
+      if (arePresent.includes(false)) setAttemptCount((count) => count + 1)
+    }
+    return runtime.appLifecycle.subscribeToForeground((isInForeground) => {
+      if (isInForeground) reloadPurgedFiles().catch(logError)
+    })
+  }, [runtime, source])
 
   return {
     analysis: source?.analysis ?? null,

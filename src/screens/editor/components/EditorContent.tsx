@@ -34,7 +34,8 @@ export function EditorContent(): ReactElement {
   const audio = useEditorAudio()
   const [tab, setTab] = useState<'waveform' | 'transcript'>('waveform')
   const hasConflict = useSessionState((state) => state.hasConflict)
-  const leaveScreen = useLeaveConfirmation(useSessionState(hasUnsavedEdits), t('discardMessage'))
+  const hasChanges = useSessionState(hasUnsavedEdits)
+  const leaveScreen = useLeaveConfirmation(hasChanges, t('discardMessage'))
 
   // A render would miss a notice that is cleared and set again in one tick, as by two Undos.
   useEffect(
@@ -94,7 +95,7 @@ export function EditorContent(): ReactElement {
               size="small"
               label={t('common:save')}
               maxTextScale={MAX_BAR_TEXT_SCALE}
-              isDisabled={!audio.analysis}
+              isDisabled={!audio.analysis && !hasChanges}
               onPress={() => saveAndLeave().catch(showError)}
             />
           }

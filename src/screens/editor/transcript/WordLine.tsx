@@ -103,7 +103,7 @@ export function WordLine({ segment, onToggleRange }: WordLineProps): ReactElemen
   )
 }
 
-const useStyles = createThemedStyles(({ colors, hasLargeText }) => ({
+const useStyles = createThemedStyles(({ colors, hasLargeText, textScale }) => ({
   line: {
     flexDirection: hasLargeText ? 'column' : 'row',
     alignItems: 'flex-start',
@@ -127,7 +127,7 @@ const useStyles = createThemedStyles(({ colors, hasLargeText }) => ({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: WORD_HEIGHT,
-    paddingHorizontal: 3,
+    paddingHorizontal: 2.5 * textScale,
   },
   selectedWord: { backgroundColor: colors.accentTonal },
   cutText: { textDecorationLine: 'line-through' },

@@ -77,5 +77,5 @@ export function Toolbar({ analysis, onStartSelection }: ToolbarProps): ReactElem
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: 4, paddingVertical: 6 },
-  tool: { flexGrow: 1, minWidth: '15.3%' },
+  tool: { flexGrow: 1, minWidth: '15.3%', maxWidth: '18.5%' },
 })

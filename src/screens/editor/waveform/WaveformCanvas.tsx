@@ -1,8 +1,7 @@
 import { Canvas, DashPathEffect, Group, Path, Rect } from '@shopify/react-native-skia'
-import { type ReactElement, useMemo } from 'react'
+import type { ReactElement } from 'react'
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated'
 import { BAR_PITCH, buildBarsPath } from '@/components'
-import type { PlacedLaneItem } from '@/features/edits/laneItems'
 import { getVisibleBars, type PeakTile } from '@/features/edits/peakTiles'
 import type { TimelineFade } from '@/features/timeline/timeline'
 import { useTheme } from '@/theme'
@@ -29,7 +28,7 @@ interface WaveformCanvasProps {
   /** Only those in the render window. */
   fades: TimelineFade[]
   splitTimesMs: number[]
-  laneItems: PlacedLaneItem[]
+  lineTimesMs: number[]
 }
 
 /** Every path is built on the UI thread, from the visible range only. */
@@ -42,11 +41,10 @@ export function WaveformCanvas({
   height,
   fades,
   splitTimesMs,
-  laneItems,
+  lineTimesMs,
 }: WaveformCanvasProps): ReactElement {
   const { colors } = useTheme()
   const barHeight = height - 2 * MARGIN
-  const itemTimesMs = useMemo(() => laneItems.map((item) => item.timeMs), [laneItems])
   const area = useDerivedValue(() => ({ viewport: viewport.get(), top: MARGIN, height: barHeight }))
 
   const barsPath = useDerivedValue(() => {
@@ -54,7 +52,7 @@ export function WaveformCanvas({
     const bars = getVisibleBars(tiles, viewport.get(), { ...bounds, barPitch: BAR_PITCH })
     return buildBarsPath(bars.peaks, { height: barHeight, offsetX: bars.offsetX, gain })
   })
-  const itemsPath = useDerivedValue(() => buildLinesPath(itemTimesMs, area.get()))
+  const itemsPath = useDerivedValue(() => buildLinesPath(lineTimesMs, area.get()))
   const splitsPath = useDerivedValue(() => buildLinesPath(splitTimesMs, area.get()))
   const fadesPath = useDerivedValue(() => buildFadesPath(fades, area.get()))
   const selectionRect = useDerivedValue(() => getRangeRect(selection.get(), area.get()))

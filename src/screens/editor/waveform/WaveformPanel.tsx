@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import { listLaneItems, placeLaneItems } from '@/features/edits/laneItems'
+import { listLaneItems, listLineTimesMs, placeLaneItems } from '@/features/edits/laneItems'
 import type { RenderWindow } from '@/features/edits/viewport'
 import type { TimelineMarker } from '@/features/playback/timelineMarkers'
 import { buildEditPlan } from '@/features/timeline/timeline'
@@ -54,12 +54,17 @@ export function WaveformPanel({
   const overviewTile = usePeakTile(analysis.path, edits, overviewWindow)
 
   const allLaneItems = useMemo(() => listLaneItems(timeline, markers), [timeline, markers])
-  const overlays = useMemo(
-    () => ({
-      laneItems: placeLaneItems(allLaneItems, window, {
-        durationMs: timeline.durationMs,
+  const laneItems = useMemo(
+    () =>
+      placeLaneItems(allLaneItems, window, {
+        durationMs,
         getChipWidth: (item) => estimateChipWidth(item, textScale),
       }),
+    [allLaneItems, window, durationMs, textScale]
+  )
+  const overlays = useMemo(
+    () => ({
+      lineTimesMs: listLineTimesMs(allLaneItems, window),
       fades: timeline.fades.filter(
         (fade) => fade.endMs > window.startMs && fade.startMs < window.endMs
       ),
@@ -67,7 +72,7 @@ export function WaveformPanel({
         (timeMs) => timeMs > window.startMs && timeMs < window.endMs
       ),
     }),
-    [allLaneItems, timeline, window, textScale]
+    [allLaneItems, timeline, window]
   )
 
   return (
@@ -100,7 +105,7 @@ export function WaveformPanel({
         </GestureDetector>
         <MarkerLane
           controller={controller}
-          items={overlays.laneItems}
+          items={laneItems}
           isEmpty={allLaneItems.length === 0}
           onEditMarkers={onEditMarkers}
         />
