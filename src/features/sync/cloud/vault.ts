@@ -9,7 +9,7 @@ import {
 } from '../items/libraryItem'
 import { buildObjectName, KEY_ID_LENGTH, OBJECT_TYPES, TAG_LENGTH } from './objectNames'
 
-export const CHUNK_SIZE_BYTES = 2 * 1024 ** 2
+export const CHUNK_SIZE_BYTES = 1024 ** 2
 
 /** One encrypted part of an original. */
 export interface Chunk {
