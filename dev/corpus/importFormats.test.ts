@@ -9,6 +9,7 @@ import { describeError } from '@/features/errors/userFacingError'
 import { runWithLease } from '@/features/files/lease'
 import { importFile } from '@/features/import/importFile'
 import { readRecording } from '@/features/recordings/recording'
+import { convertFramesToMs } from '@/services/pcm'
 import { getCorpusPath, readCorpusTable } from './corpus'
 
 /** Decoders treat encoder delay and padding differently. */
@@ -30,7 +31,7 @@ describe.each(rows.filter((row) => row.duration_ms))('$file', (row) => {
 
     // FFmpeg, the host's decoder, drops the DTX frames of AMR.
     const expectedMs = row.note.includes('DTX')
-      ? ((await decodeWithFfmpeg(path)).length / row.sample_rate) * 1000
+      ? convertFramesToMs((await decodeWithFfmpeg(path)).length)
       : row.duration_ms
     expect(Math.abs(recording.durationMs - expectedMs)).toBeLessThan(DURATION_TOLERANCE_MS)
     expect(recording.sampleRate).toBe(Number(row.sample_rate))
