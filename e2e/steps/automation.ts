@@ -9,7 +9,10 @@ export async function sendSystemRequest(
 ) {
   await page.evaluate(
     (request) =>
-      window.preview!.services.systemRequests.enqueueRequest(request.payload, request.attachmentUri),
+      window.preview!.services.systemRequests.enqueueRequest(
+        request.payload,
+        request.attachmentUri
+      ),
     { payload, attachmentUri }
   )
 }
