@@ -2,6 +2,8 @@ import { readdirSync } from 'node:fs'
 import { overrideMethods } from '@dev/fakes/overrideMethods'
 import { addStoredRecording, describeLibrary } from '@dev/host/storedLibrary'
 import type { HeadlessApp, HeadlessAppOptions } from '@dev/host/startHeadlessApp'
+import { deleteRecordings, purgeRecordings } from '@/features/recordings/recentlyDeleted'
+import { readRecording } from '@/features/recordings/recording'
 import { readRecoveryCode } from '@/features/sync/cloud/syncKeys'
 import { joinWithRecoveryCode, setSyncEnabled } from '@/features/sync/syncActions'
 import type { CloudStore } from '@/services/cloudStore'
@@ -86,6 +88,15 @@ export async function syncPhones(phones: HeadlessApp[], roundCount = 2): Promise
   for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
     for (const phone of phones) await phone.syncEngine.syncNow()
   }
+}
+
+export async function readSyncState(phone: HeadlessApp, recordingId: string): Promise<string> {
+  return (await readRecording(phone.database, recordingId)).syncState
+}
+
+export async function purgeRecording(phone: HeadlessApp, recordingId: string): Promise<void> {
+  await deleteRecordings(phone, [recordingId])
+  await purgeRecordings(phone, [recordingId])
 }
 
 export function isChunkName(name: string): boolean {

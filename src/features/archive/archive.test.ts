@@ -114,6 +114,14 @@ describe('exportArchive', () => {
     expect(listTemporaryFiles(app)).toEqual([])
   })
 
+  it('replaces the previous archive', async () => {
+    const { source } = await exportLibrary()
+
+    await exportArchive(source)
+
+    expect(listTemporaryFiles(source)).toHaveLength(1)
+  })
+
   it('leaves no file when it is cancelled', async () => {
     const app = await createTestApp()
     await addStoredRecording(app)

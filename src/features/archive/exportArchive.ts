@@ -10,6 +10,7 @@ import type { AppCore } from '@/features/runtime/appCore'
 import { DamagedItemError } from '@/features/sync/items/libraryItem'
 import { readLocalItem } from '@/features/sync/items/readLocalItem'
 import { queryStrings } from '@/features/sync/queryStrings'
+import type { FileSystem } from '@/services/fileSystem'
 import { hasErrorCode } from '@/services/serviceError'
 import {
   addProgressListener,
@@ -28,13 +29,16 @@ import {
 } from './archiveFormat'
 
 export interface ExportedArchive {
-  /** A temporary file, which lasts until the next launch. */
+  /** A temporary file, which lasts until the next export or launch. */
   path: string
   /** Items that a restore will lack. The audio of such a recording is included if it exists. */
   damagedCount: number
 }
 
 const STAGING_PROGRESS_FRACTION = 0.5
+
+/** Another app can read an archive after the share sheet closes, so the next export deletes it. */
+const previousOutputDirectories = new WeakMap<FileSystem, string>()
 
 const originalRowSchema = z.object({ title: z.string().catch(''), path: z.string() })
 
@@ -140,11 +144,14 @@ async function stageLibrary(
 
 async function writeArchive(core: AppCore, options: TaskOptions): Promise<ExportedArchive> {
   const { fileSystem } = core
+  const previousDirectory = previousOutputDirectories.get(fileSystem)
+  if (previousDirectory) await fileSystem.deletePath(previousDirectory)
   // The ZIP library cannot rename entries, so it needs a named copy of each original beside the archive.
   const sql = 'SELECT sum(original_size_bytes) FROM recordings'
   await ensureFreeSpace(core, 2 * (await queryNumber(core.database, sql)))
 
   const outputDirectory = await createTemporaryDirectory(fileSystem)
+  previousOutputDirectories.set(fileSystem, outputDirectory)
   const path = `${outputDirectory}/Tonewell ${format(core.clock.getTimeMs(), 'yyyy-MM-dd')}.zip`
   try {
     return await runInTemporaryDirectory(fileSystem, async (directory) => {
