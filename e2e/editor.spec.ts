@@ -175,7 +175,7 @@ test('a part is saved as a recording of its own', async ({ app, page }) => {
 
   await getButton(page, 'Save as new recording').click()
 
-  await expect(page.getByRole('status')).toContainText('(part 2)” is in your Library')
+  await expect(page.getByRole('status')).toContainText('(part 2)” is in your library')
   expect((await readSavedEdits(app)).sourceDurationMs).toBeLessThan(11_000)
 })
 

@@ -39,7 +39,7 @@ test('library and filters', async ({ app, page, captureScreen }) => {
   await captureScreen('library-location')
   await page.getByRole('radio', { name: 'Drafts' }).click()
   await page.getByRole('checkbox', { name: 'Favorites' }).click()
-  await expect(page.getByText('Nothing here yet')).toBeVisible()
+  await expect(page.getByText('No matches')).toBeVisible()
   await captureScreen('library-no-matches')
 })
 

@@ -110,7 +110,7 @@ test('paywall', async ({ app, page, captureScreen }) => {
   await app.setControls({ purchaseResult: 'unavailable' })
   await captureOutcome('Purchase unavailable', 'paywall-unavailable')
   await app.setControls({ purchaseResult: 'cancelled' })
-  await getButton(page, 'Try again').click()
+  await getButton(page, 'Retry').click()
   await captureOutcome('Unlock Pro for $19.99', 'paywall')
   await getButton(page, 'Restore').click()
   await captureOutcome('Nothing to restore', 'paywall-nothing-to-restore')

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { Modal, Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -26,7 +27,7 @@ interface AppModalProps extends ModalControlProps {
 
 /** A transparent `Modal` that stays presented, with its last content, during the exit transition. */
 export function AppModal({
-  isVisible,
+  isVisible: isRequested,
   label,
   onClose,
   onPresented,
@@ -34,6 +35,8 @@ export function AppModal({
   renderContent,
 }: AppModalProps): ReactElement {
   const { motionDurationMs } = useTheme()
+  // A link or a system control can open a screen at any time, and a modal would cover that screen.
+  const isVisible = useIsFocused() && isRequested
   const progress = useAnimatedNumber(isVisible ? 1 : 0, 0)
   const [presented, setPresented] = useState<Pick<AppModalProps, 'renderContent'> | null>(null)
   if (isVisible && presented?.renderContent !== renderContent) setPresented({ renderContent })

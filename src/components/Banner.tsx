@@ -54,12 +54,17 @@ export function Banner({
   const { content, fill, border } = tones[tone]
 
   useEffect(() => {
-    if (tone !== 'information') announce(message)
-  }, [tone, message])
+    if (tone !== 'information') announce(title ? `${title}. ${message}` : message)
+  }, [tone, title, message])
 
   const action = actionLabel && onAction && (
     <AppPressable onPress={onAction} style={styles.action}>
-      <AppText variant="secondary" weight="semibold" color={content}>
+      <AppText
+        maxScale={MAX_BANNER_TEXT_SCALE}
+        variant="secondary"
+        weight="semibold"
+        color={content}
+      >
         {actionLabel}
       </AppText>
     </AppPressable>
@@ -71,16 +76,21 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
       <View style={styles.row}>
-        <View style={[styles.icon, { height: 18 * textScale }]}>
+        <View style={[styles.icon, { height: 18 * Math.min(textScale, MAX_BANNER_TEXT_SCALE) }]}>
           <Icon name={icon} size={16} color={content} />
         </View>
         <View style={styles.text}>
           {title ? (
-            <AppText variant="section" color={content}>
+            <AppText maxScale={MAX_BANNER_TEXT_SCALE} variant="section" color={content}>
               {title}
             </AppText>
           ) : null}
-          <AppText variant="section" weight={title ? 'regular' : 'medium'} color={content}>
+          <AppText
+            maxScale={MAX_BANNER_TEXT_SCALE}
+            variant="section"
+            weight={title ? 'regular' : 'medium'}
+            color={content}
+          >
             {message}
           </AppText>
         </View>
@@ -101,6 +111,8 @@ export function Banner({
   )
 }
 
+/** Banners also stand in pinned headers and footers, which do not scroll. */
+const MAX_BANNER_TEXT_SCALE = 1.5
 /** A longer action label goes under the message. */
 const MAX_INLINE_ACTION_LENGTH = 10
 

@@ -65,6 +65,7 @@ export function Chip({
               variant="secondary"
               weight="medium"
               color={color}
+              maxScale={1.5}
               numberOfLines={1}
               style={styles.label}
             >

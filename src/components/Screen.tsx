@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -16,7 +16,7 @@ interface ScreenProps {
   footer?: ReactNode
   /** Wraps the content in a ScrollView with the screen margins. Otherwise it has no padding. */
   isScrollable?: boolean
-  scrollRef?: Ref<ScrollView>
+
   contentStyle?: StyleProp<ViewStyle>
   children: ReactNode
 }
@@ -25,7 +25,7 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
-  scrollRef,
+
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
@@ -42,7 +42,6 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           style={styles.content}
           contentContainerStyle={[

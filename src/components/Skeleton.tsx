@@ -7,19 +7,15 @@ interface SkeletonProps {
   width?: DimensionValue
   height?: number
   radius?: number
-  style?: StyleProp<ViewStyle>
 }
 
 export function Skeleton({
   width = '100%',
   height = 14,
   radius = radii.badge,
-  style,
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme()
-  return (
-    <View style={[{ width, height, borderRadius: radius, backgroundColor: colors.inset }, style]} />
-  )
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.inset }} />
 }
 
 interface SkeletonRowsProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { formatNumber, formatSignedNumber } from '@/i18n/format'
 import { useServices } from '@/services/ServicesContext'
-import { DISABLED_OPACITY, spacing } from '@/theme'
+import { spacing } from '@/theme'
 import { getAdjustableProps } from './adjustable'
 import { AppText } from './AppText'
 import { ProBadge } from './Badge'
@@ -12,59 +12,46 @@ import { getSliderFraction, getSliderValue, type SliderRange } from './sliderVal
 /** The share of the range that one screen reader adjustment covers. */
 const ADJUSTMENT_FRACTION = 0.05
 
-interface SliderProps extends Partial<SliderRange> {
+interface SliderProps {
   label: string
   value: number
+  /** `start` runs from 0 to 100, and `center` from −100 to 100. */
+  origin?: SliderRange['origin']
   /** Called for each step of a drag. The parent must pass the new value back. */
   onChange: (value: number) => void
-  /** Called once when a drag, tap or screen reader adjustment ends. */
-  onChangeEnd?: (value: number) => void
-  /** Defaults to a haptic tick. */
-  onCenterReached?: () => void
   valueText?: string
   minimumLabel?: string
   maximumLabel?: string
   isLocked?: boolean
-  isDisabled?: boolean
 }
 
 export function Slider({
   label,
   value,
   origin = 'start',
-  minimum = origin === 'center' ? -100 : 0,
-  maximum = 100,
-  step = 1,
   onChange,
-  onChangeEnd,
-  onCenterReached,
   valueText = origin === 'center' ? formatSignedNumber(value) : formatNumber(value),
   minimumLabel,
   maximumLabel,
   isLocked = false,
-  isDisabled = false,
 }: SliderProps): ReactElement {
   const { haptics } = useServices()
-  const range = { minimum, maximum, step, origin }
+  const minimum = origin === 'center' ? -100 : 0
+  const maximum = 100
+  const range = { minimum, maximum, step: 1, origin }
 
   function changeValue(nextValue: number): void {
-    if (origin === 'center' && nextValue === (minimum + maximum) / 2) {
-      if (onCenterReached) onCenterReached()
-      else haptics.playHaptic('selection')
-    }
+    if (origin === 'center' && nextValue === 0) haptics.playHaptic('selection')
     onChange(nextValue)
   }
 
   function adjustValue(direction: 1 | -1): void {
-    if (isDisabled) return
-    const increment = Math.max(ADJUSTMENT_FRACTION, step / (maximum - minimum))
-    const nextValue = getSliderValue(getSliderFraction(value, range) + direction * increment, range)
-    changeValue(nextValue)
-    onChangeEnd?.(nextValue)
+    const fraction = getSliderFraction(value, range) + direction * ADJUSTMENT_FRACTION
+    changeValue(getSliderValue(fraction, range))
   }
 
   return (
-    <View aria-disabled={isDisabled} style={isDisabled && styles.disabled}>
+    <View>
       <View style={styles.row}>
         <View style={styles.heading}>
           <AppText aria-hidden weight="medium" style={styles.label}>
@@ -85,15 +72,14 @@ export function Slider({
           valueText,
           onAdjust: adjustValue,
         })}
-        aria-disabled={isDisabled}
+
         style={styles.track}
       >
         <SliderTrack
           range={range}
           value={value}
-          isDisabled={isDisabled}
+
           onChange={changeValue}
-          onChangeEnd={(finalValue) => onChangeEnd?.(finalValue)}
         />
       </View>
       {(minimumLabel ?? maximumLabel) !== undefined && (
@@ -121,5 +107,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   // The touch target overlaps the labels above and below it.
   track: { zIndex: 1, marginTop: -7, marginBottom: -11 },
-  disabled: { opacity: DISABLED_OPACITY },
 })

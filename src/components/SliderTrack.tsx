@@ -17,19 +17,11 @@ const TRACK_HEIGHT = 4
 interface SliderTrackProps {
   range: SliderRange
   value: number
-  isDisabled: boolean
   onChange: (value: number) => void
-  onChangeEnd: (value: number) => void
 }
 
 /** Moves the thumb on the UI thread, so that it follows the finger while React renders. */
-export function SliderTrack({
-  range,
-  value,
-  isDisabled,
-  onChange,
-  onChangeEnd,
-}: SliderTrackProps): ReactElement {
+export function SliderTrack({ range, value, onChange }: SliderTrackProps): ReactElement {
   const styles = useStyles()
   const width = useSharedValue(0)
   const thumbValue = useSharedValue(value)
@@ -48,7 +40,6 @@ export function SliderTrack({
   }
 
   const panGesture = usePanGesture({
-    enabled: !isDisabled,
     // A vertical drag is left to the enclosing ScrollView.
     activeOffsetX: [-4, 4],
     failOffsetY: [-10, 10],
@@ -64,16 +55,13 @@ export function SliderTrack({
     onDeactivate: () => {
       'worklet'
       isDragging.set(false)
-      scheduleOnRN(onChangeEnd, thumbValue.get())
     },
   })
   const tapGesture = useTapGesture({
-    enabled: !isDisabled,
     maxDistance: 10,
     onActivate: (event) => {
       'worklet'
       moveThumb(event.x)
-      scheduleOnRN(onChangeEnd, thumbValue.get())
     },
   })
   const gesture = useCompetingGestures(panGesture, tapGesture)

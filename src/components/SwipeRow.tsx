@@ -78,19 +78,12 @@ interface SwipeRowProps {
   /** Identifies the item, so that a row that a list recycles is closed. */
   itemId: string
   actions: SwipeAction[]
-  /** Defaults to a medium haptic on the way out and a light one on the way back. */
-  onThresholdCrossed?: (isPastThreshold: boolean) => void
   /** Spread the argument on the row's pressable, which then offers the actions to screen readers. */
   children: (accessibilityProps: AccessibilityProps) => ReactNode
 }
 
 /** Reveals `actions` when the row is swiped to the left. */
-export function SwipeRow({
-  itemId,
-  actions,
-  onThresholdCrossed,
-  children,
-}: SwipeRowProps): ReactElement {
+export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactElement {
   const styles = useStyles()
   const { haptics } = useServices()
   const rowRef = useRef<SwipeableMethods>(null)
@@ -126,7 +119,7 @@ export function SwipeRow({
             <ActionButtons
               actions={actions}
               translation={translation}
-              onThresholdCrossed={onThresholdCrossed ?? playThresholdHaptic}
+              onThresholdCrossed={playThresholdHaptic}
               onSelect={(action) => {
                 row.close()
                 return action.onPress()

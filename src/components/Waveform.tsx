@@ -2,7 +2,7 @@ import { Canvas, Group, Path, Rect } from '@shopify/react-native-skia'
 import { type ReactElement, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated'
-import { type ColorName, useTheme } from '@/theme'
+import { useTheme } from '@/theme'
 import { BAR_GAP, BAR_PITCH, buildBarsPath } from './waveformBars'
 
 const PLAYHEAD_WIDTH = 2
@@ -15,9 +15,8 @@ interface WaveformProps {
   width: number
   height: number
   gain?: number
-  /** From 0 to 1. Colors the bars before it, and shows the playhead. */
-  playedFraction?: SharedValue<number>
-  color?: ColorName
+  /** From 0 to 1. The position of the playhead. */
+  playedFraction: SharedValue<number>
 }
 
 export function Waveform({
@@ -26,30 +25,28 @@ export function Waveform({
   height,
   gain,
   playedFraction,
-  color = 'waveformUnplayed',
 }: WaveformProps): ReactElement {
   const { colors } = useTheme()
-  const margin = playedFraction ? PLAYHEAD_OVERHANG : 0
+
   const path = useMemo(() => {
     const offsetX = (width + BAR_GAP - peaks.length * BAR_PITCH) / 2
-    return buildBarsPath(peaks, { height: height - 2 * margin, offsetX, gain })
-  }, [peaks, width, height, margin, gain])
+    return buildBarsPath(peaks, { height: height - 2 * PLAYHEAD_OVERHANG, offsetX, gain })
+  }, [peaks, width, height, gain])
 
-  const playheadX = useDerivedValue(() => (playedFraction?.get() ?? 0) * (width - PLAYHEAD_WIDTH))
+  const playheadX = useDerivedValue(() => playedFraction.get() * (width - PLAYHEAD_WIDTH))
   const playedClip = useDerivedValue(() => ({ x: 0, y: 0, width: playheadX.get(), height }))
 
   return (
     <View aria-hidden style={styles.container}>
       <Canvas style={{ width, height }}>
-        <Group transform={[{ translateY: margin }]}>
-          <Path path={path} color={colors[color]} />
+        <Group transform={[{ translateY: PLAYHEAD_OVERHANG }]}>
+          <Path path={path} color={colors.waveformUnplayed} />
           <Group clip={playedClip}>
             <Path path={path} color={colors.accent} />
           </Group>
         </Group>
-        {playedFraction && (
-          <Rect x={playheadX} y={0} width={PLAYHEAD_WIDTH} height={height} color={colors.text} />
-        )}
+
+        <Rect x={playheadX} y={0} width={PLAYHEAD_WIDTH} height={height} color={colors.text} />
       </Canvas>
     </View>
   )

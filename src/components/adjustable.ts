@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native'
+import { Platform, type ViewProps } from 'react-native'
 
 interface Adjustable {
   label: string
@@ -9,6 +9,9 @@ interface Adjustable {
   valueText: string
   onAdjust: (direction: 1 | -1) => void
 }
+
+// iOS reports activation through `onAccessibilityTap`, and would list `activate` as a custom action.
+const ACTION_NAMES = ['increment', 'decrement', ...(Platform.OS === 'android' ? ['activate'] : [])]
 
 /** Returns the props that let a screen reader adjust a View by swiping up and down. */
 export function getAdjustableProps(adjustable: Adjustable): ViewProps {
@@ -22,7 +25,9 @@ export function getAdjustableProps(adjustable: Adjustable): ViewProps {
     'aria-valuemax': Math.round(adjustable.maximum),
     'aria-valuenow': Math.round(adjustable.value),
     'aria-valuetext': adjustable.valueText,
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    // Unhandled, a screen reader's double tap becomes a touch that moves the value to the middle.
+    onAccessibilityTap: () => {},
+    accessibilityActions: ACTION_NAMES.map((name) => ({ name })),
     onAccessibilityAction: ({ nativeEvent }) => {
       if (nativeEvent.actionName === 'increment') adjustable.onAdjust(1)
       if (nativeEvent.actionName === 'decrement') adjustable.onAdjust(-1)

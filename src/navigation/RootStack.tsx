@@ -31,7 +31,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen
         name="RecordingDetail"
         component={RecordingDetailScreen}
-        getId={({ params }) => params.recordingId}
+        // From iOS 26 a drag anywhere goes back by default, which competes with scrubbing.
+        options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="ReadByVoice" component={ReadByVoiceScreen} />
       <Stack.Screen name="Profiles" component={ProfilesScreen} />

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { AppText, Badge, Icon } from '@/components'
 import { ProfileTile } from '@/features/profiles/ProfileTile'
 import { formatDuration } from '@/i18n/format'
-import { SCREEN_MARGIN, spacing, useTheme } from '@/theme'
+import { SCREEN_MARGIN, spacing, useIsNarrow, useTheme } from '@/theme'
 import type { LibraryItem } from './libraryItems'
 
 /** The distance from the screen's edge to a row's text. */
@@ -31,12 +31,22 @@ interface ItemSummaryProps {
 export function ItemSummary({ item, detail, trailing }: ItemSummaryProps): ReactElement {
   const { t } = useTranslation('library')
   const { hasLargeText } = useTheme()
+  const isNarrow = useIsNarrow()
+  const iconSize = hasLargeText ? 20 : 14
   const duration = (
     <AppText variant="secondary" color="textTertiary" isTabular>
       {formatDuration(item.durationMs)}
     </AppText>
   )
   const synthesizedBadge = item.isSynthesized && <Badge icon="bot" label={t('synthesized')} />
+  const icons = (
+    <>
+      {item.isFavorite && <Icon name="star-filled" size={iconSize} color="star" />}
+      {item.syncState === 'error' && (
+        <Icon name="cloud-alert" size={iconSize} color="warningText" />
+      )}
+    </>
+  )
 
   return (
     <>
@@ -46,9 +56,8 @@ export function ItemSummary({ item, detail, trailing }: ItemSummaryProps): React
           <AppText variant="rowTitle" numberOfLines={hasLargeText ? 2 : 1} style={styles.title}>
             {item.title}
           </AppText>
-          {item.isFavorite && <Icon name="star-filled" size={14} color="star" />}
-          {item.syncState === 'error' && <Icon name="cloud-alert" size={14} color="warningText" />}
-          {!hasLargeText && synthesizedBadge}
+          {!hasLargeText && icons}
+          {!hasLargeText && !isNarrow && synthesizedBadge}
         </View>
         {typeof detail === 'string' ? (
           <AppText variant="secondary" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
@@ -57,9 +66,10 @@ export function ItemSummary({ item, detail, trailing }: ItemSummaryProps): React
         ) : (
           detail
         )}
-        {hasLargeText && (
+        {(hasLargeText || isNarrow) && (
           <View style={styles.lastLine}>
-            {duration}
+            {hasLargeText && duration}
+            {hasLargeText && icons}
             {synthesizedBadge}
           </View>
         )}

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Banner, Button, OptionRow, Sheet } from '@/components'
 import { describeError } from '@/features/errors/userFacingError'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
+import { spacing } from '@/theme'
 import { listSharedCollectionIds, setAssignment } from './assignments'
 import { CollectionDialog, type CollectionDraft } from './CollectionDialog'
 import { CollectionGroup } from './CollectionGroup'
@@ -53,11 +55,16 @@ export function AssignmentSheet({
     <Sheet
       isVisible={kind !== null}
       title={t(kind === 'tags' ? 'assign.tags' : 'assign.location', { count: recordingIds.length })}
-      footer={<Button label={t('common:done')} onPress={onClose} />}
+      footer={
+        <>
+          {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+          <Button label={t('common:done')} onPress={onClose} />
+        </>
+      }
+      contentStyle={styles.content}
       onClose={onClose}
       onDismissed={onDismissed}
     >
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
       {COLLECTION_KINDS_BY_SHEET[kind ?? 'tags'].map((collectionKind) => (
         <CollectionGroup
           key={collectionKind}
@@ -78,3 +85,8 @@ export function AssignmentSheet({
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  // The first section title brings its own top padding.
+  content: { marginTop: -spacing.lg },
+})

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import {
   createContext,
   type ReactElement,
@@ -34,6 +35,9 @@ export function EditorProvider({ recording, children }: EditorProviderProps): Re
     () => session.receiveStoredHistory({ edits, undoneEdits }),
     [session, edits, undoneEdits]
   )
+
+  const navigation = useNavigation()
+  useEffect(() => navigation.addListener('blur', () => player.release()), [navigation, player])
 
   const editor = useMemo(() => ({ recording, session, player }), [recording, session, player])
   return <EditorContext value={editor}>{children}</EditorContext>

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react'
 import type { Recording } from '@/features/recordings/recording'
+import { UnavailableRecording } from '@/features/recordings/UnavailableRecording'
 import { useRecording } from '@/features/recordings/useRecording'
 import type { ScreenProps } from '@/navigation/routes'
-import { UnavailableRecording } from '@/screens/recording-detail/components/UnavailableRecording'
 import { EditorContent } from './components/EditorContent'
 import { EditorProvider } from './EditorContext'
 

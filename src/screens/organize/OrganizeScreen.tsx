@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, ListRow, MenuButton, Screen, ScreenHeader } from '@/components'
+import { Introduction, ListRow, MenuButton, Screen, ScreenHeader } from '@/components'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { CollectionDialog, type CollectionDraft } from '@/features/organization/CollectionDialog'
 import { CollectionGroup } from '@/features/organization/CollectionGroup'
@@ -46,6 +46,7 @@ export function OrganizeScreen({ navigation }: ScreenProps<'Organize'>): ReactEl
         trailing={
           <MenuButton
             variant="plain"
+            color="textSecondary"
             label={t('actionsFor', { name: collection.name })}
             items={[
               { label: t('common:edit'), icon: 'pencil', onPress: () => setDraft(collection) },
@@ -64,7 +65,7 @@ export function OrganizeScreen({ navigation }: ScreenProps<'Organize'>): ReactEl
 
   return (
     <Screen isScrollable header={<ScreenHeader title={t('title')} onBack={navigation.goBack} />}>
-      <AppText color="textSecondary">{t('introduction')}</AppText>
+      <Introduction>{t('introduction')}</Introduction>
       {COLLECTION_KINDS.map((kind) => (
         <CollectionGroup
           key={kind}

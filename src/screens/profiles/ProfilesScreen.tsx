@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import {
-  AppText,
   Banner,
   Button,
   ErrorState,
   FloatingCard,
   IconButton,
+  Introduction,
   Screen,
   ScreenHeader,
   SkeletonRows,
@@ -81,9 +81,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
         </FloatingCard>
       }
     >
-      <AppText color="textSecondary" style={styles.introduction}>
-        {t('introduction')}
-      </AppText>
+      <Introduction>{t('introduction')}</Introduction>
       {isPending && <SkeletonRows rowCount={3} />}
       {error && <ErrorState message={describeError(error)} onRetry={refetch} />}
       {profiles?.map((profile) => (
@@ -103,5 +101,4 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
 const styles = StyleSheet.create({
   content: { gap: 10 },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  introduction: { marginVertical: spacing.xs, lineHeight: 22 },
 })

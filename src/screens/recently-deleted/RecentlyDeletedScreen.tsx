@@ -3,11 +3,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import {
-  AppText,
   BottomBar,
   Button,
   EmptyState,
   ErrorState,
+  Introduction,
   MenuButton,
   Screen,
   ScreenHeader,
@@ -79,6 +79,9 @@ export function RecentlyDeletedScreen({
           })}
           trailing={
             <MenuButton
+              variant="plain"
+              color="textSecondary"
+              style={styles.menuButton}
               label={t('recentlyDeleted.actionsFor', { title: item.title })}
               items={[
                 { label: t('recentlyDeleted.restore'), icon: 'undo-2', onPress: restoreItem },
@@ -131,11 +134,7 @@ export function RecentlyDeletedScreen({
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderRow(item)}
         ItemSeparatorComponent={ItemSeparator}
-        ListHeaderComponent={
-          <AppText color="textSecondary" style={styles.explanation}>
-            {explanation}
-          </AppText>
-        }
+        ListHeaderComponent={<Introduction style={styles.explanation}>{explanation}</Introduction>}
         onEndReached={loadMoreItems}
       />
     </Screen>
@@ -143,5 +142,6 @@ export function RecentlyDeletedScreen({
 }
 
 const styles = StyleSheet.create({
-  explanation: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
+  explanation: { paddingHorizontal: SCREEN_MARGIN },
+  menuButton: { marginRight: -spacing.sm },
 })

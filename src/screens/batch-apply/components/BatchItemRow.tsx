@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText, Icon, ProgressBar, type IconName } from '@/components'
+import { AppText, Icon, type IconName } from '@/components'
 import type { BatchItem } from '@/features/batch/batch'
 import { useJobProgress } from '@/features/jobs/useJobProgress'
 import { itemRowStyle } from '@/features/library/ItemSummary'
+import { ProgressLine } from '@/features/library/ProgressLine'
 import { ProfileTile } from '@/features/profiles/ProfileTile'
-import { spacing, type ColorName } from '@/theme'
+import { type ColorName } from '@/theme'
 
 const STATUS_MARKS: Partial<Record<BatchItem['status'], { name: IconName; color: ColorName }>> = {
   waiting: { name: 'clock', color: 'textTertiary' },
@@ -16,21 +17,14 @@ const STATUS_MARKS: Partial<Record<BatchItem['status'], { name: IconName; color:
 }
 
 export function BatchItemRow({ item }: { item: BatchItem }): ReactElement {
-  const { t } = useTranslation('batch')
+  const { t } = useTranslation(['batch', 'playback'])
   const { id, title, profileName, presetId, status, errorCode } = item
   const progressFraction = useJobProgress('render', id)
   const mark = STATUS_MARKS[status]
 
   function renderStatus(): ReactElement {
     if (status === 'rendering') {
-      return (
-        <View style={styles.progress}>
-          <AppText variant="secondary" color="accentText">
-            {t('status.rendering')}
-          </AppText>
-          <ProgressBar label={title} fraction={progressFraction ?? 0} style={styles.fill} />
-        </View>
-      )
+      return <ProgressLine label={t('playback:enhancing')} fraction={progressFraction ?? 0} />
     }
     if (status === 'failed') {
       return (
@@ -62,5 +56,4 @@ export function BatchItemRow({ item }: { item: BatchItem }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 })

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import {
-  AppText,
   Button,
   ErrorState,
   FloatingCard,
+  Introduction,
   OptionRow,
   RowGroup,
   Screen,
@@ -17,7 +17,6 @@ import { describeError } from '@/features/errors/userFacingError'
 import { buildProfileOption } from '@/features/profiles/profileOptions'
 import { useProfiles } from '@/features/profiles/useProfiles'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { spacing } from '@/theme'
 
 interface BatchSetupProps {
   header: ReactElement
@@ -55,9 +54,7 @@ export function BatchSetup({ header, recordingIds, onStarted }: BatchSetupProps)
         </FloatingCard>
       }
     >
-      <AppText color="textSecondary" style={styles.introduction}>
-        {t('choose', { count })}
-      </AppText>
+      <Introduction style={styles.introduction}>{t('choose', { count })}</Introduction>
       {isPending && <SkeletonRows rowCount={3} />}
       {error && <ErrorState message={describeError(error)} onRetry={refetch} />}
       {profiles && (
@@ -77,5 +74,5 @@ export function BatchSetup({ header, recordingIds, onStarted }: BatchSetupProps)
 }
 
 const styles = StyleSheet.create({
-  introduction: { marginTop: spacing.xs, marginBottom: 14, lineHeight: 22 },
+  introduction: { marginBottom: 14 },
 })

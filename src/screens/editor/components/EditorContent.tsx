@@ -35,7 +35,7 @@ export function EditorContent(): ReactElement {
   const [tab, setTab] = useState<'waveform' | 'transcript'>('waveform')
   const hasConflict = useSessionState((state) => state.hasConflict)
   const hasChanges = useSessionState(hasUnsavedEdits)
-  const leaveScreen = useLeaveConfirmation(hasChanges, t('discardMessage'))
+  const leaveScreen = useLeaveConfirmation(hasChanges, { message: t('discardMessage') })
 
   // A render would miss a notice that is cleared and set again in one tick, as by two Undos.
   useEffect(

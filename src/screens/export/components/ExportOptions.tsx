@@ -26,7 +26,7 @@ export function ExportOptions({
   isDisabled,
   onChange,
 }: ExportOptionsProps): ReactElement {
-  const { t } = useTranslation('export')
+  const { t } = useTranslation(['export', 'common'])
   const { isPro, openPaywall } = useProGate()
   const isEnhanced = choices.source === 'enhanced'
 
@@ -81,7 +81,7 @@ export function ExportOptions({
           options={[
             { value: 'm4a', label: 'M4A', isDisabled },
             { value: 'wav', label: 'WAV', isLocked: !isPro, isDisabled },
-            { value: 'none', label: t('audio.none'), isDisabled },
+            { value: 'none', label: t('common:none'), isDisabled },
           ]}
           value={choices.enhancedFormat}
           onChange={chooseEnhancedFormat}
@@ -91,7 +91,7 @@ export function ExportOptions({
           label={t('audio.label')}
           options={[
             { value: 'original', label: t('audio.original'), isDisabled },
-            { value: 'none', label: t('audio.none'), isDisabled },
+            { value: 'none', label: t('common:none'), isDisabled },
           ]}
           value={choices.originalFormat}
           onChange={(originalFormat) => onChange({ originalFormat })}

@@ -1,7 +1,8 @@
+import { usePreventRemove } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { announce, Banner, Button, SheetScreen } from '@/components'
+import { announce, Banner, Button, SheetScreen, TaskProgress, useToast } from '@/components'
 import { ProRequiredError } from '@/features/billing/entitlement'
 import { useProGate } from '@/features/billing/useProGate'
 import { describeError } from '@/features/errors/userFacingError'
@@ -18,7 +19,7 @@ import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
 import { hasErrorCode } from '@/services/serviceError'
 import { spacing } from '@/theme'
 import { ExportOptions } from './ExportOptions'
-import { ExportProgress } from './ExportProgress'
+
 import { ExportSummary } from './ExportSummary'
 
 interface ExportSheetProps {
@@ -33,6 +34,7 @@ interface ExportSheetProps {
 export function ExportSheet({ recording, onClose }: ExportSheetProps): ReactElement {
   const { t } = useTranslation(['export', 'common'])
   const runtime = useRuntime()
+  const { showToast } = useToast()
   const { isPro, openPaywall } = useProGate()
   const textAvailability = useTextAvailability(recording.id)
   const { fraction, runTask, cancelTask } = useCancellableTask()
@@ -51,6 +53,9 @@ export function ExportSheet({ recording, onClose }: ExportSheetProps): ReactElem
   const request = buildExportRequest(recording.id, choices)
   const fileCount = request.textFormats.length + (request.audioFormat ? 1 : 0)
 
+  // A stray tap or swipe must not cancel the export.
+  usePreventRemove(fraction !== null, () => showToast({ message: t('stillExporting') }))
+
   function showError(cause: unknown): void {
     if (cause instanceof ProRequiredError) openPaywall()
     else if (hasErrorCode(cause, 'cancelled')) announce(t('cancelled'))
@@ -59,7 +64,6 @@ export function ExportSheet({ recording, onClose }: ExportSheetProps): ReactElem
 
   async function exportAndShare(): Promise<void> {
     setError(null)
-    announce(t('progress'))
     const nextResult = await runTask((options) => exportRecording(runtime, request, options))
     setResult(nextResult)
     announce(t('result.title', { count: nextResult.files.length }))
@@ -85,7 +89,8 @@ export function ExportSheet({ recording, onClose }: ExportSheetProps): ReactElem
         </View>
       )
     }
-    if (fraction !== null) return <ExportProgress fraction={fraction} onCancel={cancelTask} />
+    if (fraction !== null)
+      return <TaskProgress label={t('progress')} fraction={fraction} onCancel={cancelTask} />
     return (
       <Button
         icon={fileCount > 0 ? 'share' : undefined}

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import { announce, AppText, IconButton, IconTile } from '@/components'
 import type { ImportItem } from '@/features/import/importQueue'
 import { itemRowStyle } from '@/features/library/ItemSummary'
+import { ProgressLine } from '@/features/library/ProgressLine'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { spacing, useTheme } from '@/theme'
-import { ProgressLine } from './ProgressLine'
 
 export function ImportRow({ item }: { item: ImportItem }): ReactElement {
   const { t } = useTranslation('import')

@@ -80,7 +80,7 @@ export function RecordingList({
 
   function renderPlaceholder(): ReactElement {
     if (error) return <ErrorState message={describeError(error)} onRetry={refetch} />
-    if (!items) return <SkeletonRows />
+    if (!items) return <SkeletonRows style={styles.skeleton} />
     if (!isFilterActive(filter))
       return <EmptyState title={t('empty.title')} message={t('empty.message')} />
     return (
@@ -123,5 +123,6 @@ export function RecordingList({
 const styles = StyleSheet.create({
   list: { paddingBottom: spacing.lg },
   placeholder: { flexGrow: 1 },
-  heading: { paddingLeft: SCREEN_MARGIN, paddingRight: spacing.xs },
+  heading: { paddingLeft: SCREEN_MARGIN, paddingRight: spacing.sm },
+  skeleton: { paddingHorizontal: SCREEN_MARGIN },
 })

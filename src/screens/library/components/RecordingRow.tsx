@@ -16,11 +16,11 @@ import { useJobProgress } from '@/features/jobs/useJobProgress'
 import { describeItem, getItemStatus } from '@/features/library/describeItem'
 import { itemRowStyle, ItemSummary } from '@/features/library/ItemSummary'
 import type { LibraryItem } from '@/features/library/libraryItems'
+import { ProgressLine } from '@/features/library/ProgressLine'
 import { setFavorite } from '@/features/recordings/updateRecording'
 import { useDeleteRecordings } from '@/features/recordings/useDeleteRecordings'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { MAX_BAR_TEXT_SCALE, SCREEN_MARGIN } from '@/theme'
-import { ProgressLine } from './ProgressLine'
+import { MAX_BAR_TEXT_SCALE, SCREEN_MARGIN, useTheme } from '@/theme'
 
 interface RecordingRowProps {
   item: LibraryItem
@@ -38,6 +38,7 @@ export const RecordingRow = memo(function RecordingRow({
 }: RecordingRowProps): ReactElement {
   const { t } = useTranslation(['library', 'common'])
   const navigation = useNavigation()
+  const { colors } = useTheme()
   const runtime = useRuntime()
   const showError = useErrorToast()
   const deleteRecordings = useDeleteRecordings()
@@ -65,7 +66,7 @@ export const RecordingRow = memo(function RecordingRow({
         aria-checked={isSelected}
         aria-label={label}
         onPress={() => onToggleSelection(item.id)}
-        style={itemRowStyle}
+        style={[itemRowStyle, isSelected && { backgroundColor: colors.accentHighlight }]}
       >
         <ItemSummary
           item={item}

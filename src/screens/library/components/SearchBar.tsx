@@ -41,6 +41,6 @@ export function SearchBar({ searchText, onChange, onCancel }: SearchBarProps): R
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SCREEN_MARGIN },
-  searchingBar: { paddingTop: 6, paddingRight: spacing.xs },
+  searchingBar: { paddingTop: 6, paddingRight: spacing.sm },
   field: { flex: 1 },
 })

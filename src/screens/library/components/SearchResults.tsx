@@ -62,7 +62,7 @@ export function SearchResults({
     if (isBlank)
       return <EmptyState icon="search" title={t('hint.title')} message={t('hint.message')} />
     if (error) return <ErrorState message={describeError(error)} onRetry={refetch} />
-    if (!items) return <SkeletonRows />
+    if (!items) return <SkeletonRows style={styles.skeleton} />
     const isFiltered = isFilterActive(filter)
     return (
       <EmptyState
@@ -101,5 +101,6 @@ export function SearchResults({
 
 const styles = StyleSheet.create({
   placeholder: { flexGrow: 1 },
+  skeleton: { paddingHorizontal: SCREEN_MARGIN },
   heading: { paddingTop: 12, paddingBottom: 4, paddingHorizontal: SCREEN_MARGIN },
 })

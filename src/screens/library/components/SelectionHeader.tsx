@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, ScreenHeader } from '@/components'
+import { announce, Button, ScreenHeader } from '@/components'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import type { LibraryFilter } from '@/features/library/libraryFilter'
 import { listFilteredIds } from '@/features/library/libraryItems'
@@ -24,13 +24,16 @@ export function SelectionHeader({
   const { database } = useRuntime()
   const showError = useErrorToast()
 
+  const title = t('selection.count', { count: selectedIds.size })
+  useEffect(() => announce(title), [title])
+
   async function selectAll(): Promise<void> {
     onChange(new Set(await listFilteredIds(database, filter)))
   }
 
   return (
     <ScreenHeader
-      title={t('selection.count', { count: selectedIds.size })}
+      title={title}
       onClose={onClose}
       trailing={
         <Button

@@ -91,7 +91,7 @@ export function PurchaseControls({ status, onClose }: PurchaseControlsProps): Re
     if (isFetching) return <WaitingRow text={t('waiting.price')} onCancel={onClose} />
     return (
       <Button
-        label={t('tryAgain')}
+        label={t('common:retry')}
         onPress={() => {
           purchaseManager.resetStatus()
           void refetch()

@@ -17,7 +17,7 @@ import type { Player } from '@/features/playback/Player'
 import { usePlayerState } from '@/features/playback/usePlayer'
 import { MicrophoneDeniedError } from '@/features/recorder/openMicrophone'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { MAX_BAR_TEXT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme'
+import { MAX_BAR_TEXT_SCALE, MIN_TOUCH_SIZE, spacing, useIsNarrow, useTheme } from '@/theme'
 import { SentenceRecorder } from './SentenceRecorder'
 
 function PlaybackControls({ player }: { player: Player }): ReactElement {
@@ -70,6 +70,8 @@ interface AuditionCardProps {
 export function AuditionCard({ audition, children }: AuditionCardProps): ReactElement {
   const { t } = useTranslation(['profiles', 'common'])
   const { links } = useRuntime()
+  const { hasLargeText } = useTheme()
+  const isNarrow = useIsNarrow()
   const phase = useStore(audition.state, (state) => state.phase)
   const sampleError = useStore(audition.state, (state) => state.error)
   const playbackError = usePlayerState(audition.player, (state) => state.error)
@@ -111,7 +113,7 @@ export function AuditionCard({ audition, children }: AuditionCardProps): ReactEl
         <View style={styles.buttons}>
           <Button
             label={t('audition.recordSentence')}
-            icon="mic"
+            icon={isNarrow || hasLargeText ? undefined : 'mic'}
             variant="redTonal"
             size="compact"
             maxTextScale={MAX_BAR_TEXT_SCALE}

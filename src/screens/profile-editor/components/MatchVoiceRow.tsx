@@ -1,11 +1,14 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText, Banner, Button, ListRow, ProgressBar, Sheet, useToast } from '@/components'
+import { Banner, Button, ListRow, Sheet, TaskProgress, useToast } from '@/components'
+import { useIsPro } from '@/features/billing/useIsPro'
 import { describeError } from '@/features/errors/userFacingError'
 import type { LibraryItem } from '@/features/library/libraryItems'
 import { measureReferenceSpectrum } from '@/features/profiles/referenceSpectrum'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
+import { hasErrorCode } from '@/services/serviceError'
 import { SCREEN_MARGIN, spacing } from '@/theme'
 import { ReferenceList } from './ReferenceList'
 
@@ -18,22 +21,15 @@ interface MatchVoiceRowProps {
 export function MatchVoiceRow({ hasReference, onChange }: MatchVoiceRowProps): ReactElement {
   const { t } = useTranslation(['profiles', 'common'])
   const runtime = useRuntime()
+  const isPro = useIsPro()
   const { showToast } = useToast()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
-  const [progressFraction, setProgressFraction] = useState<number | null>(null)
   const [error, setError] = useState<unknown>(null)
-  const controllerRef = useRef<AbortController | null>(null)
-
-  useEffect(() => () => controllerRef.current?.abort(), [])
-
-  function cancelMeasurement(): void {
-    controllerRef.current?.abort()
-    setProgressFraction(null)
-    setError(null)
-  }
+  const { fraction, runTask, cancelTask } = useCancellableTask()
 
   function closeSheet(): void {
-    cancelMeasurement()
+    cancelTask()
+    setError(null)
     setIsSheetVisible(false)
   }
 
@@ -43,34 +39,22 @@ export function MatchVoiceRow({ hasReference, onChange }: MatchVoiceRowProps): R
   }
 
   async function matchRecording({ id, title }: LibraryItem): Promise<void> {
-    cancelMeasurement()
-    controllerRef.current = new AbortController()
-    const { signal } = controllerRef.current
-    const onProgress = (fraction: number): void => {
-      if (!signal.aborted) setProgressFraction(fraction)
-    }
+    setError(null)
     try {
-      onProgress(0)
-      const spectrum = await measureReferenceSpectrum(runtime, id, { signal, onProgress })
-      if (signal.aborted) return
-      chooseReference(spectrum)
-      showToast({ message: t('match.done', { title }) })
+      await runTask(async (options) => {
+        const spectrum = await measureReferenceSpectrum(runtime, id, options)
+        if (options.signal.aborted) return
+        chooseReference(spectrum)
+        showToast({ message: t('match.done', { title }) })
+      })
     } catch (failure) {
-      if (signal.aborted) return
-      setProgressFraction(null)
-      setError(failure)
+      if (!hasErrorCode(failure, 'cancelled')) setError(failure)
     }
   }
 
   function renderFooter(): ReactElement | null {
-    if (progressFraction !== null) {
-      return (
-        <>
-          <AppText weight="medium">{t('match.measuring')}</AppText>
-          <ProgressBar label={t('match.measuring')} fraction={progressFraction} />
-          <Button label={t('common:cancel')} variant="neutral" onPress={cancelMeasurement} />
-        </>
-      )
+    if (fraction !== null) {
+      return <TaskProgress label={t('match.measuring')} fraction={fraction} onCancel={cancelTask} />
     }
     if (!hasReference) return null
     return (
@@ -88,6 +72,7 @@ export function MatchVoiceRow({ hasReference, onChange }: MatchVoiceRowProps): R
         icon={hasReference ? 'circle-check' : 'audio-waveform'}
         label={t('settings.referenceSpectrum')}
         description={t(hasReference ? 'match.matched' : 'match.neutral')}
+        isLocked={!isPro}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet

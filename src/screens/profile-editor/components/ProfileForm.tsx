@@ -37,7 +37,7 @@ export function ProfileForm({ profile, summary }: ProfileFormProps): ReactElemen
   const { settings } = draft
   const audition = useAudition(settings)
   const hasChanges = !areDraftsEqual(draft, profile)
-  const leaveScreen = useLeaveConfirmation(hasChanges, t('editor.discardMessage'))
+  const leaveScreen = useLeaveConfirmation(hasChanges, { message: t('editor.discardMessage') })
   const defaultSettings = createDefaultSettings(settings.presetId)
   const isProfileLocked = !isPro && (summary?.isLocked ?? true)
   const needsPro = isProfileLocked || (!isPro && !isFreeEligible(settings))

@@ -15,6 +15,7 @@ import {
   SectionTitle,
   SkeletonRows,
   SwitchRow,
+  TaskProgress,
 } from '@/components'
 import { useIsPro } from '@/features/billing/useIsPro'
 import { describeError } from '@/features/errors/userFacingError'
@@ -26,9 +27,10 @@ import { useVoicePreview, useVoices } from '@/features/speech-synthesis/useVoice
 import { findDefaultVoice } from '@/features/speech-synthesis/voices'
 import type { TranscriptSegment } from '@/features/transcripts/transcript'
 import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
+import { useLeaveConfirmation } from '@/navigation/useLeaveConfirmation'
 import { hasErrorCode } from '@/services/serviceError'
 import { spacing } from '@/theme'
-import { NarrationProgress } from './NarrationProgress'
+
 import { ScriptCard } from './ScriptCard'
 import { VoiceList } from './VoiceList'
 
@@ -60,6 +62,13 @@ export function NarrationForm({
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
   const voice =
     voices?.find(({ id }) => id === chosenVoiceId) ?? findDefaultVoice(voices ?? [], lastVoiceId)
+
+  useLeaveConfirmation(fraction !== null, {
+    title: t('leave.title'),
+    message: t('leave.message'),
+    confirmLabel: t('common:stop'),
+    cancelLabel: t('common:continue'),
+  })
 
   async function generateRecording(): Promise<void> {
     if (!voice) return
@@ -104,7 +113,7 @@ export function NarrationForm({
           onPress={generateRecording}
         />
       ) : (
-        <NarrationProgress title={progressTitle} fraction={fraction} onCancel={cancelTask} />
+        <TaskProgress label={progressTitle} fraction={fraction} onCancel={cancelTask} />
       )}
     </FloatingCard>
   )

@@ -26,7 +26,7 @@ export function NarrationResult({
   delayedCount,
   onOpen,
 }: NarrationResultProps): ReactElement {
-  const { t } = useTranslation('synthesis')
+  const { t } = useTranslation(['synthesis', 'library'])
   useEffect(() => announce(t('result.title')), [t])
 
   function describeTiming(): string {
@@ -55,7 +55,7 @@ export function NarrationResult({
           <AppText variant="rowTitle" numberOfLines={2}>
             {title}
           </AppText>
-          <Badge icon="bot" label={t('badge')} />
+          <Badge icon="bot" label={t('library:synthesized')} />
           <AppText variant="secondary" color="textSecondary">
             {t('result.unchanged')}
           </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { announce, AppText, BottomBar, Button, IconButton } from '@/components'
 import { ProfileTile } from '@/features/profiles/ProfileTile'
 import { useDefaultProfile } from '@/features/profiles/useProfiles'
@@ -8,11 +8,10 @@ import { isMicrophoneOpen } from '@/features/recorder/recorderState'
 import { useRecorderState } from '@/features/recorder/useRecorder'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { formatSpokenDuration } from '@/i18n/format'
-import { MAX_BAR_TEXT_SCALE, spacing } from '@/theme'
+import { MAX_BAR_TEXT_SCALE, spacing, useIsNarrow } from '@/theme'
 
 const BUTTON_HEIGHT = 56
 const MAX_BUTTON_TEXT_SCALE = 1.15
-const MIN_WIDTH_FOR_ICONS = 375
 
 function DefaultProfileLabel(): ReactElement {
   const { t } = useTranslation('recorder')
@@ -46,7 +45,7 @@ function TakeButtons(): ReactElement {
   const status = useRecorderState((state) => state.status)
   const isPaused = status === 'paused'
   const isDisabled = !isMicrophoneOpen(status)
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
+  const isWide = !useIsNarrow()
   const pauseIcon = isPaused ? 'record' : 'pause-filled'
   const buttonStyle = [styles.button, isWide && styles.equalButton]
 

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { announce, AppText, Button, FloatingCard, ProgressBar, ToolbarButton } from '@/components'
+import { StyleSheet } from 'react-native'
+import { Button, FloatingCard, TaskProgress, ToolbarButton } from '@/components'
 import { useIsPro } from '@/features/billing/useIsPro'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { shareRecording } from '@/features/export/shareRecording'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
-import { MAX_BAR_TEXT_SCALE, spacing } from '@/theme'
+import { spacing } from '@/theme'
 
 interface ActionBarProps {
   recordingId: string
@@ -25,21 +25,14 @@ export function ActionBar({ recordingId, onShare }: ActionBarProps): ReactElemen
 
   function startSharing(): Promise<void> {
     onShare()
-    announce(t('preparingShare'))
     return runTask((options) => shareRecording(runtime, recordingId, options)).catch(showError)
   }
 
   // The progress replaces the buttons: iOS cannot present the share sheet over a closing dialog.
   if (fraction !== null) {
     return (
-      <FloatingCard>
-        <View style={styles.progress}>
-          <AppText variant="secondary" weight="medium" maxScale={MAX_BAR_TEXT_SCALE}>
-            {t('preparingShare')}
-          </AppText>
-          <ProgressBar label={t('preparingShare')} fraction={fraction} />
-        </View>
-        <Button label={t('common:cancel')} variant="neutral" onPress={cancelTask} />
+      <FloatingCard direction="column">
+        <TaskProgress label={t('preparingShare')} fraction={fraction} onCancel={cancelTask} />
       </FloatingCard>
     )
   }
@@ -80,5 +73,4 @@ const styles = StyleSheet.create({
   buttons: { gap: 2 },
   share: { flexGrow: 3, marginRight: spacing.xs },
   tool: { flexGrow: 1 },
-  progress: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.sm },
 })

@@ -12,7 +12,7 @@ import { useMarkers } from '@/features/recordings/useRecording'
 import { buildTimeline, mapToEditedTime } from '@/features/timeline/timeline'
 import type { RouteParameters } from '@/navigation/routes'
 import { spacing } from '@/theme'
-import { MarkerStrip } from '../markers/MarkerStrip'
+import { MarkerStrip } from '../player/MarkerStrip'
 import { PlayerCard } from '../player/PlayerCard'
 import { TranscriptList } from '../transcript/TranscriptList'
 import { ActionBar } from './ActionBar'
@@ -53,7 +53,6 @@ export function RecordingContent({ recording, parameters }: RecordingContentProp
         recording={recording}
         timeline={timeline}
         player={player}
-        bottomInset={0}
         header={
           <View style={styles.sections}>
             <RecordingSummary recording={recording} />

@@ -9,19 +9,20 @@ import { useRecording } from '@/features/recordings/useRecording'
 import { useNowMs } from '@/features/runtime/useNowMs'
 import { SyncStateLabel } from '@/features/sync/SyncStateLabel'
 import { formatDayAndTime, formatDuration } from '@/i18n/format'
+import type { ScreenProps } from '@/navigation/routes'
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme'
 import { RenameDialog } from './RenameDialog'
 
 /** Shows nothing once the source has been erased. */
 function SourceLink({ recordingId }: { recordingId: string }): ReactElement | null {
   const { t } = useTranslation('detail')
-  const navigation = useNavigation()
+  const navigation = useNavigation<ScreenProps<'RecordingDetail'>['navigation']>()
   const { data: source } = useRecording(recordingId)
   if (!source) return null
   return (
     <AppPressable
       role="link"
-      onPress={() => navigation.navigate('RecordingDetail', { recordingId })}
+      onPress={() => navigation.isFocused() && navigation.push('RecordingDetail', { recordingId })}
       style={styles.sourceLink}
     >
       <AppText

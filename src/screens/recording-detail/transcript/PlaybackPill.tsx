@@ -16,7 +16,6 @@ import {
 
 interface PlaybackPillProps {
   player: Player
-  bottomInset: number
   isPlayerHidden: boolean
   isActiveLineHidden: boolean
   onFollow: () => void
@@ -51,7 +50,6 @@ function PlayToggle({ player }: Pick<PlaybackPillProps, 'player'>): ReactElement
 /** Floats over the transcript with whichever is out of view: the play button, the active line. */
 export function PlaybackPill({
   player,
-  bottomInset,
   isPlayerHidden,
   isActiveLineHidden,
   onFollow,
@@ -63,7 +61,7 @@ export function PlaybackPill({
   if (!isPlayerHidden && !canFollow) return null
 
   return (
-    <View style={[styles.pill, { bottom: bottomInset + spacing.md }]}>
+    <View style={styles.pill}>
       {isPlayerHidden && <PlayToggle player={player} />}
       {isPlayerHidden && canFollow && <View style={styles.divider} />}
       {canFollow && (
@@ -86,6 +84,7 @@ export function PlaybackPill({
 const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     position: 'absolute',
+    bottom: spacing.md,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

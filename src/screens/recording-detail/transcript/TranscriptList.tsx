@@ -37,8 +37,6 @@ interface TranscriptListProps {
   player: Player
   /** Everything above the transcript. The list gives it the screen's margins. */
   header: ReactNode
-  /** The height at the bottom of the list that other views cover. */
-  bottomInset: number
 }
 
 /** The share of `header` that lies above the player's play button. */
@@ -60,7 +58,6 @@ export function TranscriptList({
   timeline,
   player,
   header,
-  bottomInset,
 }: TranscriptListProps): ReactElement {
   const { t } = useTranslation('transcripts')
   const { sourceTimeMs } = useRoute<RouteProp<RouteParameters, 'RecordingDetail'>>().params
@@ -120,7 +117,7 @@ export function TranscriptList({
         data={lines}
         renderItem={renderLine}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottomInset + (hasLines ? PILL_CLEARANCE : 0) }}
+        contentContainerStyle={{ paddingBottom: hasLines ? PILL_CLEARANCE : 0 }}
         ListHeaderComponent={
           <View style={styles.margins}>
             <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
@@ -160,7 +157,7 @@ export function TranscriptList({
       <PlaybackPill
         {...visibility}
         player={player}
-        bottomInset={bottomInset}
+
         onFollow={() => revealTime(player.getPositionMs())}
       />
       <LineDialogs

@@ -12,7 +12,7 @@ export function ProgressLine({
 }): ReactElement {
   return (
     <View style={styles.line}>
-      <AppText variant="secondary" color="accentText" style={styles.label}>
+      <AppText aria-hidden variant="secondary" color="accentText" style={styles.label}>
         {label}
       </AppText>
       <View style={styles.bar}>

@@ -12,7 +12,7 @@ import {
   TextPromptDialog,
 } from '@/components'
 import { describeError } from '@/features/errors/userFacingError'
-import type { TimelineMarker } from '@/features/playback/timelineMarkers'
+import type { TimelineMarker } from './timelineMarkers'
 import {
   addMarker,
   deleteMarker,

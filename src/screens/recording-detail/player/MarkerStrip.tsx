@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Chip, IconButton } from '@/components'
+import { MarkerSheet } from '@/features/playback/MarkerSheet'
 import type { Player } from '@/features/playback/Player'
 import type { TimelineMarker } from '@/features/playback/timelineMarkers'
 import { formatDuration } from '@/i18n/format'
 import { SCREEN_MARGIN, spacing } from '@/theme'
-import { MarkerSheet } from './MarkerSheet'
 
 interface MarkerStripProps {
   recordingId: string
