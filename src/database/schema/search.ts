@@ -20,7 +20,7 @@ export const searchSchema: string[] = [
   )`,
   `CREATE VIRTUAL TABLE search_index USING fts5 (
     title, tags, transcript,
-    content = 'search_documents', content_rowid = 'id', tokenize = 'ascii', prefix = '1 2'
+    content = 'search_documents', content_rowid = 'id', tokenize = 'ascii', prefix = '1 2 3'
   )`,
   `CREATE TRIGGER index_search_document AFTER INSERT ON search_documents BEGIN
     INSERT INTO search_index (rowid, title, tags, transcript)
