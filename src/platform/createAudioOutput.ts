@@ -1,6 +1,7 @@
 import {
   AudioManager,
   PlaybackNotificationManager,
+  type AudioBufferQueueSourceNode,
   type AudioContext,
   type GainNode,
 } from 'react-native-audio-api'
@@ -11,9 +12,21 @@ import { activatePlayback, deactivatePlayback, suspendPlayback } from './audio/a
 import { createOutputStream, type TrackQueue } from './audio/createOutputStream'
 import { createLockScreenUpdater } from './audio/lockScreenControls'
 
+/** The node that sums all streams, and the sources that have started on it. */
+interface Mixer {
+  node: GainNode
+  startedSources: AudioBufferQueueSourceNode[]
+}
+
+function createMixer(context: AudioContext): Mixer {
+  const node = context.createGain()
+  node.connect(context.destination)
+  return { node, startedSources: [] }
+}
+
 function createTrackQueue(
   context: AudioContext,
-  mixer: GainNode,
+  mixer: Mixer,
   speed: number,
   onBlockEnded: (() => void) | null
 ): TrackQueue {
@@ -22,7 +35,7 @@ function createTrackQueue(
   source.playbackRate.value = speed
   source.onBufferEnded = onBlockEnded
   source.connect(gainNode)
-  gainNode.connect(mixer)
+  gainNode.connect(mixer.node)
 
   return {
     gain: gainNode.gain,
@@ -32,9 +45,16 @@ function createTrackQueue(
       buffer.getChannelData(0).set(samples)
       source.enqueueBuffer(buffer)
     },
-    // The default offset of `start` fails the library's own validation.
-    start: (time) => source.start(time, 0),
+    start(time) {
+      mixer.startedSources.push(source)
+      // The default offset of `start` fails the library's own validation.
+      source.start(time, 0)
+    },
     stop: (time) => source.stop(time),
+    // The library holds the listener strongly, and its closure keeps the source from being collected.
+    removeListener() {
+      source.onBufferEnded = null
+    },
   }
 }
 
@@ -65,11 +85,13 @@ function subscribeToEvents(listener: (event: OutputEvent) => void): Unsubscribe 
 
 export function createAudioOutput(): AudioOutput {
   let context: AudioContext | null = null
-  let mixer: GainNode | null = null
+  let mixer: Mixer | null = null
 
   /** Drops all streams, so that none plays the rest of its fade-out when the clock restarts. */
   function disconnectMixer(): void {
-    mixer?.disconnect()
+    // A disconnected source never reaches its stop time, at which the library would free its blocks.
+    mixer?.startedSources.forEach((source) => source.clearBuffers())
+    mixer?.node.disconnect()
     mixer = null
   }
 
@@ -89,11 +111,7 @@ export function createAudioOutput(): AudioOutput {
     openStream(request) {
       const activeContext = context
       if (!activeContext) throw new Error('openStream was called before activate')
-      if (!mixer) {
-        mixer = activeContext.createGain()
-        mixer.connect(activeContext.destination)
-      }
-      const activeMixer = mixer
+      const activeMixer = (mixer ??= createMixer(activeContext))
       return createOutputStream(activeContext, request, (onBlockEnded) =>
         createTrackQueue(activeContext, activeMixer, request.speed, onBlockEnded)
       )

@@ -12,6 +12,8 @@ export interface TrackQueue {
   enqueueBlock(samples: Float32Array): void
   start(time: number): void
   stop(time: number): void
+  /** Called when the stream stops, also if it never started. */
+  removeListener?(): void
 }
 
 /** Runs one queue for each track, and ramps every start, stop and change of gain. */
@@ -24,7 +26,6 @@ export function createOutputStream(
   let targetGains = request.gains
   let appliedGains = silentGains
   let rampEndTime: number | null = null
-  // The library never removes the listener, so clearing this is what frees the source.
   let onBlockEnded: (() => void) | null = request.onBlockEnded
 
   // The queues run in step, so the first one reports for all.
@@ -58,6 +59,7 @@ export function createOutputStream(
     },
     stop(timeMs) {
       onBlockEnded = null
+      queues.forEach((queue) => queue.removeListener?.())
       if (rampEndTime === null) return
       const silenceTime = rampGains(silentGains, timeMs / 1000)
       queues.forEach((queue) => queue.stop(silenceTime))
