@@ -122,7 +122,8 @@ export function createAudioCapture(): AudioCapture {
       recorder.clearOnAudioReady()
       recorder.clearOnError()
       await RecordingNotificationManager.hide().catch(logError)
-      await deactivateCapture()
+      // The file is closed by now, so a session that stays active must not fail the take.
+      await deactivateCapture().catch(logError)
     }
 
     try {
