@@ -1,10 +1,22 @@
-import { open } from 'react-native-nitro-sqlite'
+import { NitroSQLite, open } from 'react-native-nitro-sqlite'
 import type { Database } from '@/services/database'
 import { rethrowAsServiceError } from '@/services/translateNativeError'
 
+const DATABASE_NAME = 'tonewell.sqlite'
+
+/** The native connection outlives a reload of the JavaScript, and `open` throws while it exists. */
+function closeStaleConnection(): void {
+  try {
+    NitroSQLite.native.close(DATABASE_NAME)
+  } catch {
+    // A new process has no connection.
+  }
+}
+
 /** The library keeps the file in the data directory, and runs its asynchronous calls in order. */
 export function createDatabase(): Database {
-  const connection = open({ name: 'tonewell.sqlite' })
+  closeStaleConnection()
+  const connection = open({ name: DATABASE_NAME })
 
   return {
     async executeQuery(sql, parameters) {
