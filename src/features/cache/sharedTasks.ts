@@ -65,12 +65,19 @@ export function createSharedTasks(): RunSharedTask {
       const cancel = (): void =>
         void leaveTask().then(() => reject(new ServiceError('cancelled', 'The task was cancelled')))
       options.signal?.addEventListener('abort', cancel)
-      sharedTask.result
-        .finally(() => options.signal?.removeEventListener('abort', cancel))
-        .then((lease) => {
+      // The listener is removed in the tick that settles, so that no abort falls between the two.
+      const removeListener = (): void => options.signal?.removeEventListener('abort', cancel)
+      sharedTask.result.then(
+        (lease) => {
+          removeListener()
           if (options.signal?.aborted) return
           resolve({ value: lease.value as Value, release: () => void leaveTask() })
-        }, reject)
+        },
+        (error: unknown) => {
+          removeListener()
+          reject(error)
+        }
+      )
     })
   }
 }
