@@ -1,9 +1,9 @@
 import { join } from 'node:path'
 import { describeHostFile } from '@dev/host/ScriptedUser'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
+import { buildTestEdit } from '@dev/testing/editArbitraries'
+import { saveEdits } from '@/features/edits/saveEdits'
 import { importFile } from '@/features/import/importFile'
-import { readRecording } from '@/features/recordings/recording'
-import { buildTimeline } from '@/features/timeline/timeline'
 import type { TimeRange } from '@/features/timeline/timeRange'
 import { buildSegment, type TranscriptSegment } from '@/features/transcripts/transcript'
 import { interpolateWords, splitWords } from '@/features/transcripts/words'
@@ -28,18 +28,12 @@ export function buildTestSegment(text: string, startMs: number, endMs: number): 
   return buildSegment(interpolateWords(splitWords(text), { startMs, endMs }), 1)
 }
 
-/** Replaces the recording's edits with one cut. */
-export async function saveTestCut(
+/** Replaces the recording's edits with one cut, as the Editor saves it. */
+export function saveTestCut(
   { database }: HeadlessApp,
   recordingId: string,
-  range: TimeRange
+  { startMs, endMs }: TimeRange
 ): Promise<void> {
-  const edits = [{ type: 'cut' as const, ...range, params: {}, order: 0 }]
-  const { durationMs } = await readRecording(database, recordingId)
-  await database.executeBatch([
-    {
-      sql: 'UPDATE recordings SET edits = ?, edited_duration_ms = ? WHERE id = ?',
-      parameters: [JSON.stringify(edits), buildTimeline(durationMs, edits).durationMs, recordingId],
-    },
-  ])
+  const edits = [buildTestEdit('cut', startMs, endMs)]
+  return saveEdits(database, recordingId, { edits, undoneEdits: [] })
 }

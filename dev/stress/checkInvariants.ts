@@ -2,11 +2,11 @@ import assert from 'node:assert/strict'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { describeLibrary } from '@dev/host/storedLibrary'
 import { listCacheFiles, listOriginalFiles } from '@dev/testing/storedFiles'
+import { queryStrings } from '@/database/rows'
 import { acquireEnhancedAudio } from '@/features/enhancement/enhancedAudio'
 import { ensureRenderQueued } from '@/features/enhancement/renderRequests'
 import { runWithLease } from '@/features/files/lease'
 import { ORIGINALS_DIRECTORY_NAME } from '@/features/files/originalFiles'
-import { queryStrings } from '@/features/sync/queryStrings'
 import { convertFramesToMs } from '@/services/pcm'
 
 /** The checksum of each recording's original, by recording id. */

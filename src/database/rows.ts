@@ -68,5 +68,20 @@ export async function queryNumber(
   return Object.values(row ?? {})[0] ?? 0
 }
 
+/** Returns the text column `value` of `sql`, with no work on the JS thread for each row. */
+export async function queryStrings(
+  database: Database,
+  sql: string,
+  parameters?: SqlValue[]
+): Promise<string[]> {
+  const row = await queryOneRow(
+    database,
+    z.object({ list: z.string() }),
+    `SELECT json_group_array(value) AS list FROM (${sql})`,
+    parameters
+  )
+  return JSON.parse(row?.list ?? '[]') as string[]
+}
+
 /** For `WHERE id IN ${JSON_LIST}`: takes one `JSON.stringify(ids)` parameter, for any number of ids. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))'

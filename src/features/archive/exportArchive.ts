@@ -1,6 +1,6 @@
 import { format } from 'date-fns'
 import { z } from 'zod'
-import { queryNumber, queryOneRow } from '@/database/rows'
+import { queryNumber, queryOneRow, queryStrings } from '@/database/rows'
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
 import { buildFileName } from '@/features/export/fileNames'
 import { formatPlainText } from '@/features/export/transcriptText'
@@ -9,7 +9,6 @@ import { createTemporaryDirectory, runInTemporaryDirectory } from '@/features/fi
 import type { AppCore } from '@/features/runtime/appCore'
 import { DamagedItemError } from '@/features/sync/items/libraryItem'
 import { readLocalItem } from '@/features/sync/items/readLocalItem'
-import { queryStrings } from '@/features/sync/queryStrings'
 import type { FileSystem } from '@/services/fileSystem'
 import { hasErrorCode } from '@/services/serviceError'
 import {

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { JSON_LIST, queryRows, queryValidRows } from '@/database/rows'
+import { JSON_LIST, queryRows, queryStrings, queryValidRows } from '@/database/rows'
 import { requirePro } from '@/features/billing/entitlement'
 import {
   buildRenderStatements,
@@ -84,11 +84,6 @@ export function listBatchPage(database: Database, offset: number): Promise<Batch
   )
 }
 
-async function queryRecordingIds(database: Database, sql: string): Promise<string[]> {
-  const rows = await queryRows(database, z.object({ recordingId: z.string() }), sql)
-  return rows.map((row) => row.recordingId)
-}
-
 /** Replaces a finished batch. The recordings that an earlier batch has yet to render stay in it. */
 export async function startBatch(
   { database }: BatchCore,
@@ -114,13 +109,13 @@ export async function startBatch(
 
 /** Leaves out a recording to which the user has given another profile since the batch began. */
 const REVERTIBLE_ITEMS = `
-  SELECT recording_id AS recordingId FROM batch_items
+  SELECT recording_id AS value FROM batch_items
   CROSS JOIN recordings ON recordings.id = recording_id
   WHERE state = 'unfinished' AND recordings.profile_id = batch_items.profile_id`
 
 /** Returns each recording that is not done to its previous profile. */
 export async function cancelBatch({ database }: BatchCore): Promise<void> {
-  const recordingIds = await queryRecordingIds(database, REVERTIBLE_ITEMS)
+  const recordingIds = await queryStrings(database, REVERTIBLE_ITEMS)
   await database.executeBatch([
     { sql: `DELETE FROM jobs WHERE kind = 'render' AND recording_id IN (${REVERTIBLE_ITEMS})` },
     {
@@ -134,8 +129,8 @@ export async function cancelBatch({ database }: BatchCore): Promise<void> {
 }
 
 export async function retryBatchFailures({ database }: BatchCore): Promise<void> {
-  const sql = `SELECT recordingId FROM (${BATCH_ITEMS}) WHERE status = 'failed'`
-  await database.executeBatch(buildRenderStatements(await queryRecordingIds(database, sql)))
+  const sql = `SELECT recordingId AS value FROM (${BATCH_ITEMS}) WHERE status = 'failed'`
+  await database.executeBatch(buildRenderStatements(await queryStrings(database, sql)))
 }
 
 /** Forgets the batch. Its recordings keep their profiles. */

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { AppCore } from '@/features/runtime/appCore'
 import type { StoreFailure, StorePurchase } from '@/services/billing'
 import type { Unsubscribe } from '@/services/task'
+import { createTaskQueue } from '@/utils/createTaskQueue'
 import { hasPro } from './entitlement'
 import { grantEntitlement, revokeEntitlement } from './entitlementChanges'
 
@@ -48,18 +49,16 @@ export function isWaitingForStore(status: PurchaseStatus): boolean {
 export function createPurchaseManager(core: AppCore): PurchaseManager {
   const { billing, database, networkStatus } = core
   const status = createStore<PurchaseStatus>(() => 'idle')
+  const enqueueTask = createTaskQueue()
   let subscriptions: Unsubscribe[] = []
   let isStopped = false
-  let lastWrite = Promise.resolve()
   let grantCount = 0
   /** Identifies the user's latest request, so that a late answer to an earlier one is not shown. */
   let requestNumber = 0
 
   /** Runs entitlement writes in order, and none after `stop`. */
   function queueWrite(write: () => Promise<void>): Promise<void> {
-    const result = lastWrite.then(() => (isStopped ? undefined : write()))
-    lastWrite = result.catch(() => undefined)
-    return result
+    return enqueueTask(async () => (isStopped ? undefined : write()))
   }
 
   async function deliverPurchase(purchase: StorePurchase): Promise<void> {
@@ -155,7 +154,7 @@ export function createPurchaseManager(core: AppCore): PurchaseManager {
     async stop() {
       isStopped = true
       subscriptions.forEach((unsubscribe) => unsubscribe())
-      await lastWrite
+      await enqueueTask(async () => undefined)
     },
     async buyPro() {
       if (isWaitingForStore(status.getState())) return

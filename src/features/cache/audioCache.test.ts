@@ -85,6 +85,15 @@ describe('the audio cache', () => {
     expect([existsSync(firstPath), existsSync(secondPath)]).toEqual([true, false])
   })
 
+  it('keeps the denoised audio of a recording whose render exceeds its size limit', async () => {
+    const app = await createCacheApp()
+    const denoisedPath = await readEntryPath(app, { kind: 'denoised' })
+
+    await readEntryPath(app, { kind: 'enhanced', estimatedSizeBytes: CACHE_LIMIT_BYTES })
+
+    expect(existsSync(denoisedPath)).toBe(true)
+  })
+
   it('never evicts an entry that is in use', async () => {
     const app = await createCacheApp()
     const lease = await app.audioCache.acquireEntry(buildRequest())

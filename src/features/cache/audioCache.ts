@@ -75,7 +75,8 @@ export function createAudioCache(storage: CacheStorage, clock: Clock): AudioCach
     options: TaskOptions
   ): Promise<CacheEntry<Metadata>> {
     const expectedCacheSize = (await getCacheSizeBytes(storage)) + request.estimatedSizeBytes
-    await evictCacheEntries(storage, expectedCacheSize - CACHE_LIMIT_BYTES)
+    // The build is about to read the recording's other entries, and has not leased them yet.
+    await evictCacheEntries(storage, expectedCacheSize - CACHE_LIMIT_BYTES, request.recordingId)
     await ensureFreeSpace(storage, request.estimatedSizeBytes)
     await fileSystem.createDirectory(`${fileSystem.cacheDirectory}/${CACHE_DIRECTORY_NAME}`)
 

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { JSON_LIST, queryNumber, queryValidRows } from '@/database/rows'
+import { JSON_LIST, queryNumber, queryStrings, queryValidRows } from '@/database/rows'
 import type { FileCollector } from '@/features/files/fileCollector'
 import type { Database } from '@/services/database'
 import type { FileSystem } from '@/services/fileSystem'
@@ -21,14 +21,23 @@ export function getCacheSizeBytes({ database }: CacheStorage): Promise<number> {
   return queryNumber(database, 'SELECT sum(size_bytes) FROM cache_entries')
 }
 
-/** Deletes entries that are not in use, least recently used first, until `byteCount` is freed. */
-export async function evictCacheEntries(storage: CacheStorage, byteCount: number): Promise<void> {
+/**
+ * Deletes entries that are not in use, least recently used first, until `byteCount` is freed. The
+ * entries of `keptRecordingId` stay.
+ */
+export async function evictCacheEntries(
+  storage: CacheStorage,
+  byteCount: number,
+  keptRecordingId: string | null = null
+): Promise<void> {
   if (byteCount <= 0) return
   const { database, fileSystem, fileCollector } = storage
   const entries = await queryValidRows(
     database,
     z.object({ path: z.string(), size_bytes: z.number() }),
-    'SELECT path, size_bytes FROM cache_entries ORDER BY last_used_at, rowid'
+    `SELECT path, size_bytes FROM cache_entries WHERE recording_id IS NOT ?
+     ORDER BY last_used_at, rowid`,
+    [keptRecordingId]
   )
 
   const evictedPaths: string[] = []
@@ -77,13 +86,12 @@ export async function deleteUnfinishedCacheFiles({
   const files = await fileSystem.listDirectory(
     `${fileSystem.cacheDirectory}/${CACHE_DIRECTORY_NAME}`
   )
-  const unfinishedFiles = await queryValidRows(
+  const unfinishedPaths = await queryStrings(
     database,
-    z.object({ path: z.string() }),
-    'SELECT value AS path FROM json_each(?) WHERE value NOT IN (SELECT path FROM cache_entries)',
+    'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT path FROM cache_entries)',
     [JSON.stringify(files.map((file) => `${CACHE_DIRECTORY_NAME}/${file.name}`))]
   )
-  for (const { path } of unfinishedFiles) {
+  for (const path of unfinishedPaths) {
     await fileSystem.deletePath(`${fileSystem.cacheDirectory}/${path}`)
   }
 }

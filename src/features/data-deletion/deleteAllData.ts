@@ -1,4 +1,4 @@
-import { queryNumber } from '@/database/rows'
+import { queryNumber, queryStrings } from '@/database/rows'
 import { CACHE_DIRECTORY_NAME } from '@/features/cache/cacheSpace'
 import { ORIGINALS_DIRECTORY_NAME, resolveDataPath } from '@/features/files/originalFiles'
 import { deleteTemporaryFiles } from '@/features/files/temporaryFiles'
@@ -6,7 +6,6 @@ import { ensureDefaultProfile } from '@/features/profiles/profile'
 import type { AppCore } from '@/features/runtime/appCore'
 import type { AppRuntime } from '@/features/runtime/appRuntime'
 import { RETIRE_ACTIVE_KEY } from '@/features/sync/cloud/syncKeys'
-import { queryStrings } from '@/features/sync/queryStrings'
 import type { FileSystem } from '@/services/fileSystem'
 
 /**

@@ -1,3 +1,4 @@
+import { findCommonSubsequence } from '@/utils/findCommonSubsequence'
 import type { WordSpan } from './wordSelection'
 
 /** An attempt at a passage, and the later attempt that replaces it. */
@@ -13,27 +14,15 @@ const MAX_LINE_DISTANCE = 3
 /** The fraction of an attempt's words that its repetition must hold, in the same order. */
 const MIN_SHARED_FRACTION = 0.8
 
-/** Returns the length of the longest common subsequence. */
-function countSharedTokens(first: string[], second: string[]): number {
-  let counts = new Array<number>(second.length + 1).fill(0)
-  for (const token of first) {
-    const nextCounts = [0]
-    second.forEach((otherToken, index) => {
-      const skippedCount = Math.max(counts[index + 1] ?? 0, nextCounts[index] ?? 0)
-      nextCounts.push(token === otherToken ? (counts[index] ?? 0) + 1 : skippedCount)
-    })
-    counts = nextCounts
-  }
-  return counts.at(-1) ?? 0
-}
-
 function isRepetition(attempt: string[], candidate: string[]): boolean {
   const minSharedCount = Math.max(MIN_SHARED_FRACTION * attempt.length, MIN_TAKE_WORD_COUNT)
   // Most pairs fail this linear test, which spares them the quadratic one.
   const candidateTokens = new Set(candidate)
   if (attempt.filter((token) => candidateTokens.has(token)).length < minSharedCount) return false
   // The limit keeps a short line from matching words that are scattered over a long one.
-  return countSharedTokens(attempt, candidate.slice(0, 2 * attempt.length)) >= minSharedCount
+  return (
+    findCommonSubsequence(attempt, candidate.slice(0, 2 * attempt.length)).length >= minSharedCount
+  )
 }
 
 /** Finds the words in `line` that are said twice in a row, as in "Fold the dough, fold the dough in". */

@@ -4,10 +4,10 @@ import { generateSine } from '@dev/engine/signals'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { createTestApp, relaunchTestApp } from '@dev/testing/createTestApp'
 import { buildTestEdit, generateEdits } from '@dev/testing/editArbitraries'
+import { hashOriginal } from '@dev/testing/storedFiles'
 import { addTestRecording } from '@dev/testing/testRecordings'
 import { acquireEnhancedAudio } from '@/features/enhancement/enhancedAudio'
 import { runWithLease } from '@/features/files/lease'
-import { resolveDataPath } from '@/features/files/originalFiles'
 import { readRecording } from '@/features/recordings/recording'
 import { buildTimeline } from '@/features/timeline/timeline'
 import { redoEditStep, undoEditStep } from './editHistory'
@@ -82,15 +82,12 @@ describe('saveEdits', () => {
 
   it('leaves the original unchanged', async () => {
     const { app, recordingId } = await startWithRecording()
-    const { originalPath } = await readRecording(app.database, recordingId)
-    const hashOriginal = () =>
-      app.fileSystem.hashFile(resolveDataPath(app.fileSystem, originalPath))
-    const expectedHash = await hashOriginal()
+    const expectedHash = await hashOriginal(app, recordingId)
 
     await saveEdits(app.database, recordingId, CUT_HISTORY)
     await app.jobQueue.waitUntilIdle()
 
-    expect(await hashOriginal()).toBe(expectedHash)
+    expect(await hashOriginal(app, recordingId)).toBe(expectedHash)
   })
 
   it('renders the duration of the timeline for any overlapping edits', async () => {

@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest'
 import { probeWithFfmpeg } from '@dev/engine/ffmpeg'
-import type { HeadlessApp } from '@dev/host/startHeadlessApp'
+import type { HeadlessApp, HeadlessAppOptions } from '@dev/host/startHeadlessApp'
 import { buildTestSegment } from '@dev/samples/sampleRecording'
 import { createTestApp } from '@dev/testing/createTestApp'
 import { buildTestEdit } from '@dev/testing/editArbitraries'
 import { grantPro } from '@dev/testing/grantPro'
+import { purgeCacheOnce } from '@dev/testing/purgeCacheOnce'
 import { listOriginalFiles } from '@dev/testing/storedFiles'
 import { addTestProfile } from '@dev/testing/testProfiles'
 import { addTestRecording } from '@dev/testing/testRecordings'
@@ -30,8 +31,8 @@ const PART = {
   range: { startMs: 1000, endMs: 2500 },
 }
 
-async function startWithSource() {
-  const app = await createTestApp()
+async function startWithSource(appOptions?: Partial<HeadlessAppOptions>) {
+  const app = await createTestApp(appOptions)
   app.fakes.transcriber.segments = [
     buildTestSegment('Before.', 1000, 1900),
     buildTestSegment('Inside.', 3100, 3900),
@@ -52,6 +53,12 @@ function readSourceSamples(app: HeadlessApp, recordingId: string, startMs: numbe
 }
 
 describe('savePartAsRecording', () => {
+  it('starts again when the system purges the cache while it runs', async () => {
+    const { app, savePart } = await startWithSource(purgeCacheOnce('assembleClips'))
+
+    expect((await readRecording(app.database, await savePart())).durationMs).toBe(2000)
+  })
+
   it('copies the audio of the part', async () => {
     const { app, recordingId, savePart } = await startWithSource()
 

@@ -1,4 +1,5 @@
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
+import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
 import { acquireSourcePcm, estimatePcmSizeBytes } from '@/features/enhancement/sourceAudio'
 import { buildAudioTags } from '@/features/export/audioTags'
 import { runWithLease } from '@/features/files/lease'
@@ -28,7 +29,12 @@ import {
 import { i18n } from '@/i18n'
 import type { Database, SqlStatement } from '@/services/database'
 import { SAMPLE_RATE } from '@/services/pcm'
-import { scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task'
+import {
+  addProgressListener,
+  scaleProgress,
+  throwIfAborted,
+  type TaskOptions,
+} from '@/services/task'
 import { createId } from '@/utils/createId'
 import { truncateText } from '@/utils/text'
 import { findPartIndex } from './editTools'
@@ -105,14 +111,10 @@ function getPartQuality({ isSynthesized, bitDepth }: Recording): Recording['pend
   return bitDepth > 0 ? 'lossless' : 'standard'
 }
 
-/**
- * Saves `range` as a new recording, and returns its id. The edits inside the range stay undoable
- * edits of the new recording. The source is unchanged.
- */
-export async function savePartAsRecording(
+async function storePart(
   core: AppCore,
   request: PartRequest,
-  options: TaskOptions = {}
+  options: TaskOptions
 ): Promise<string> {
   const recording = await readRecording(core.database, request.recordingId)
   const excerpt = buildExcerptTimeline(recording.durationMs, request)
@@ -156,4 +158,18 @@ export async function savePartAsRecording(
     await storeOriginal(core, { temporaryPath: outputPath, originalPath, statements })
   })
   return part.id
+}
+
+/**
+ * Saves `range` as a new recording, and returns its id. The edits inside the range stay undoable
+ * edits of the new recording. The source is unchanged.
+ */
+export function savePartAsRecording(
+  core: AppCore,
+  request: PartRequest,
+  options: TaskOptions = {}
+): Promise<string> {
+  return core.backgroundWork.runInBackground('processing', (reportProgress) =>
+    retryAfterPurge(() => storePart(core, request, addProgressListener(options, reportProgress)))
+  )
 }

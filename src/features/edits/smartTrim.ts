@@ -1,3 +1,4 @@
+import { findQuietTimeRanges } from '@/features/enhancement/quietRanges'
 import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { runWithLease } from '@/features/files/lease'
@@ -13,7 +14,6 @@ import {
 import type { TranscriptSegment } from '@/features/transcripts/transcript'
 import { i18n } from '@/i18n'
 import type { AudioAnalysis, AudioProcessor } from '@/services/audioProcessor'
-import { convertFramesToMs, convertMsToFrames } from '@/services/pcm'
 import type { TaskOptions } from '@/services/task'
 import { addEditStep, type NewEdit } from './editHistory'
 import { buildEdit } from './editTools'
@@ -82,18 +82,12 @@ export async function planSmartTrim(
   if (loudnessLufs === null) {
     throw new UserFacingError('loudnessLufs is null', i18n.t('editor:refusals.silentTake'))
   }
-  const findRangesBelow = async (thresholdDb: number): Promise<TimeRange[]> => {
-    const minFrameCount = convertMsToFrames(MIN_SILENCE_MS)
-    const ranges = await audioProcessor.findQuietRanges({
+  const findRangesBelow = (thresholdDb: number): Promise<TimeRange[]> =>
+    findQuietTimeRanges(audioProcessor, {
       analysisPath,
       thresholdDb,
-      minFrameCount,
+      minDurationMs: MIN_SILENCE_MS,
     })
-    return ranges.map((range) => ({
-      startMs: convertFramesToMs(range.startFrame),
-      endMs: convertFramesToMs(range.endFrame),
-    }))
-  }
 
   const pauseThresholdDb = loudnessLufs - MIN_THRESHOLD_DEPTH_DB
   const thresholdDb = Math.min(SILENCE_THRESHOLD_DB, pauseThresholdDb)

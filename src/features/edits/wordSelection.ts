@@ -1,5 +1,7 @@
-import type { TimeRange } from '@/features/timeline/timeRange'
+import { getMidpointMs, type TimeRange } from '@/features/timeline/timeRange'
 import { findLastIndexAtOrBefore } from '@/utils/findLastIndexAtOrBefore'
+
+export { getMidpointMs }
 
 // `words` are the words that the edits keep, in order and in edited time.
 
@@ -13,10 +15,6 @@ export interface WordSpan {
 const WORD_MARGIN_MS = 40
 /** A longer gap can hold sound that was not transcribed, so the rest of it stays. */
 const MAX_REMOVED_GAP_MS = 1000
-
-export function getMidpointMs({ startMs, endMs }: TimeRange): number {
-  return (startMs + endMs) / 2
-}
 
 /** Returns the words whose midpoints lie in `range`, or null when there are none. */
 export function findWordSpan(words: TimeRange[], range: TimeRange): WordSpan | null {

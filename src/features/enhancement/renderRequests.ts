@@ -55,7 +55,8 @@ export function ensureRenderQueued({ database }: AppCore, recordingId: string): 
       parameters,
     },
     {
-      sql: `${ENQUEUE_RENDERS} WHERE id = ? AND enhance_state = 'pending' AND NOT EXISTS (
+      sql: `${ENQUEUE_RENDERS} WHERE id = ? AND enhance_state IN ('pending', 'rendering')
+            AND NOT EXISTS (
               SELECT 1 FROM jobs
               WHERE recording_id = recordings.id AND kind = 'render' AND NOT is_waiting_for_space)`,
       parameters,

@@ -2,12 +2,12 @@ import { rmSync } from 'node:fs'
 import { describe, expect, it } from 'vitest'
 import { generateSyllables } from '@dev/fakes/generatedAudio'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
+import { saveTestCut } from '@dev/samples/sampleRecording'
 import { createTestApp, relaunchTestApp } from '@dev/testing/createTestApp'
-import { listCacheFiles } from '@dev/testing/storedFiles'
+import { hashOriginal, listCacheFiles } from '@dev/testing/storedFiles'
 import { addTestRecording, importTestRecording } from '@dev/testing/testRecordings'
 import { clearCache } from '@/features/cache/cacheSpace'
 import { runWithLease } from '@/features/files/lease'
-import { resolveDataPath } from '@/features/files/originalFiles'
 import { NATURAL_PROFILE_ID, readProfile } from '@/features/profiles/profile'
 import { saveProfile } from '@/features/profiles/updateProfile'
 import {
@@ -27,11 +27,6 @@ async function readState(app: HeadlessApp, recordingId: string) {
 async function readSettledState(app: HeadlessApp, recordingId: string) {
   await app.jobQueue.waitUntilIdle()
   return readState(app, recordingId)
-}
-
-async function hashOriginal(app: HeadlessApp, recordingId: string) {
-  const { originalPath } = await readRecording(app.database, recordingId)
-  return app.fileSystem.hashFile(resolveDataPath(app.fileSystem, originalPath))
 }
 
 function hashRender(app: HeadlessApp, recordingId: string) {
@@ -80,6 +75,29 @@ describe('a render', () => {
       title: 'New title',
       enhanceState: 'ready',
     })
+  })
+
+  it('follows a cut that is saved while it runs', async () => {
+    const { app, recordingId } = await startStalledRender()
+
+    await saveTestCut(app, recordingId, { startMs: 0, endMs: 500 })
+    app.controls.setState({ audioProcessor: 'real' })
+    await app.jobQueue.waitUntilIdle()
+
+    // A failing engine can return only what the job has cached.
+    app.controls.setState({ audioProcessor: 'failing' })
+    const { value } = await acquireEnhancedAudio(app, recordingId)
+    expect(value.pcm.frameCount).toBe(72_000)
+  })
+
+  it('runs when its recording is opened after its outcome could not be stored', async () => {
+    const app = await createTestApp()
+    const recordingId = await addTestRecording(app)
+    await app.database.executeBatch([{ sql: "UPDATE recordings SET enhance_state = 'rendering'" }])
+
+    await ensureRenderQueued(app, recordingId)
+
+    expect(await readSettledState(app, recordingId)).toBe('ready')
   })
 
   it('starts again when the system purges the cache while it runs', async () => {

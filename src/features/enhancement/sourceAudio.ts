@@ -35,7 +35,7 @@ export function leaseOriginal(core: AppCore, recording: Recording): Lease<string
 }
 
 /** Returns the `decoded` cache entry, which `buildPcm` writes when it is missing. */
-export async function acquireDecodedPcm(
+async function acquireDecodedPcm(
   core: AppCore,
   recording: Pick<Recording, 'id' | 'durationMs'>,
   buildPcm: (outputPath: string, options: TaskOptions) => Promise<PcmSource>,
@@ -53,6 +53,22 @@ export async function acquireDecodedPcm(
     options
   )
   return { value: { ...value.metadata, path: value.path }, release }
+}
+
+/**
+ * Saves decoding an original whose PCM already exists: `writePcm` puts it into the cache. A failure
+ * is ignored, because the original is then decoded when it is needed.
+ */
+export async function cacheDecodedPcm(
+  core: AppCore,
+  recording: Pick<Recording, 'id' | 'durationMs'>,
+  pcm: PcmSource,
+  writePcm: (outputPath: string) => Promise<void>
+): Promise<void> {
+  const lease = await acquireDecodedPcm(core, recording, (outputPath) =>
+    writePcm(outputPath).then(() => pcm)
+  ).catch(() => null)
+  lease?.release()
 }
 
 /** Returns the original as PCM: in place when it is a mono 48 kHz WAV, otherwise decoded. */

@@ -40,8 +40,8 @@ export function createFileCollector(
         leasedObsoletePaths.add(absolutePath)
         continue
       }
-      await fileSystem.deletePath(absolutePath)
-      deletedPaths.push(file.path)
+      // A file that cannot be deleted stays listed for the next run, and does not hold up the rest.
+      await fileSystem.deletePath(absolutePath).then(() => deletedPaths.push(file.path), logError)
     }
     if (deletedPaths.length === 0) return
     await database.executeBatch([

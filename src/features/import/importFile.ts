@@ -1,5 +1,6 @@
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
-import { acquireDecodedPcm, estimatePcmSizeBytes } from '@/features/enhancement/sourceAudio'
+import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
+import { cacheDecodedPcm, estimatePcmSizeBytes } from '@/features/enhancement/sourceAudio'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { createOriginalPath, storeOriginal } from '@/features/files/originalFiles'
 import { runInTemporaryDirectory } from '@/features/files/temporaryFiles'
@@ -23,9 +24,11 @@ export interface ImportedFile extends IncomingFile {
 }
 
 const COPY_PROGRESS_FRACTION = 0.15
+/** Digits alone, as in "Episode 1.10", are part of the name. */
+const EXTENSION_PATTERN = /\.(?!\d+$)[a-z0-9]{2,4}$/i
 
 function buildTitle(fileName: string): string {
-  const baseName = fileName.normalize('NFC').replace(/\.[a-z0-9]{2,4}$/i, '')
+  const baseName = fileName.normalize('NFC').replace(EXTENSION_PATTERN, '')
   return collapseWhitespace(baseName) || i18n.t('import:untitled')
 }
 
@@ -58,35 +61,15 @@ async function readPcm(
   return core.audioProcessor.decodeFile(request, options)
 }
 
-/** Saves decoding the file twice. If it fails, the render decodes the original again. */
-async function cacheDecodedPcm(core: AppCore, recordingId: string, pcm: PcmSource): Promise<void> {
-  // The file is already on the volume, so the entry needs no further space.
-  const lease = await acquireDecodedPcm(
-    core,
-    { id: recordingId, durationMs: 0 },
-    async (outputPath) => {
-      await core.fileSystem.moveFile(pcm.path, outputPath)
-      return pcm
-    }
-  ).catch(() => null)
-  lease?.release()
-}
-
-/**
- * Copies `file` unchanged into the library, queues its render and transcript, and returns the new
- * recording's id. A refused file leaves no row and no file.
- */
-export async function importFile(
+async function storeFile(
   core: AppCore,
-  file: ImportedFile,
-  options: TaskOptions = {}
-): Promise<string> {
-  const id = file.recordingId ?? createId()
-  if (await findRecording(core.database, id)) return id
-  checkFileSize(file.sizeBytes ?? 0)
+  id: string,
+  file: IncomingFile,
+  options: TaskOptions
+): Promise<void> {
   await ensureFreeSpace(core, file.sizeBytes ?? 0)
 
-  return runInTemporaryDirectory(core.fileSystem, async (directory) => {
+  await runInTemporaryDirectory(core.fileSystem, async (directory) => {
     const temporaryPath = `${directory}/import`
     await core.documentPicker.copyDocument(file, temporaryPath)
     const originalSizeBytes = await core.fileSystem.getFileSize(temporaryPath)
@@ -122,7 +105,26 @@ export async function importFile(
       buildEnqueueStatement('transcribe', id),
     ]
     await storeOriginal(core, { temporaryPath, originalPath, statements })
-    if (!fileInfo.pcm) await cacheDecodedPcm(core, id, pcm)
-    return id
+    if (fileInfo.pcm) return
+    // The decoded file is already on the volume, so a duration of 0 reserves no further space.
+    await cacheDecodedPcm(core, { id, durationMs: 0 }, pcm, (cachePath) =>
+      core.fileSystem.moveFile(pcm.path, cachePath)
+    )
   })
+}
+
+/**
+ * Copies `file` unchanged into the library, queues its render and transcript, and returns the new
+ * recording's id. A refused file leaves no row and no file.
+ */
+export async function importFile(
+  core: AppCore,
+  file: ImportedFile,
+  options: TaskOptions = {}
+): Promise<string> {
+  const id = file.recordingId ?? createId()
+  if (await findRecording(core.database, id)) return id
+  checkFileSize(file.sizeBytes ?? 0)
+  await retryAfterPurge(() => storeFile(core, id, file, options))
+  return id
 }

@@ -3,6 +3,7 @@ import { describeError } from '@/features/errors/userFacingError'
 import type { AppCore } from '@/features/runtime/appCore'
 import { addProgressListener } from '@/services/task'
 import { createId } from '@/utils/createId'
+import { createTaskQueue } from '@/utils/createTaskQueue'
 import { importFile, type ImportedFile } from './importFile'
 
 /** A file that is waiting, being imported, or refused. It leaves the list once it is a recording. */
@@ -28,7 +29,7 @@ export interface ImportQueue {
 export function createImportQueue(core: AppCore): ImportQueue {
   const items = createStore<ImportItem[]>(() => [])
   const controllersById = new Map<string, AbortController>()
-  let lastImport: Promise<unknown> = Promise.resolve()
+  const enqueueTask = createTaskQueue()
 
   function updateItem(itemId: string, changes: Partial<ImportItem>): void {
     items.setState(
@@ -70,9 +71,7 @@ export function createImportQueue(core: AppCore): ImportQueue {
     const controller = new AbortController()
     controllersById.set(item.id, controller)
     items.setState((list) => [...list, item], true)
-    const result = lastImport.then(() => runImport(item.id, file, controller.signal))
-    lastImport = result
-    return result
+    return enqueueTask(() => runImport(item.id, file, controller.signal))
   }
 
   return {
@@ -81,7 +80,7 @@ export function createImportQueue(core: AppCore): ImportQueue {
     importFiles: (files) => Promise.all(files.map(enqueueFile)),
     async stop() {
       items.getState().forEach((item) => removeItem(item.id))
-      await lastImport
+      await enqueueTask(async () => undefined)
     },
   }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { booleanColumn, queryRows } from '@/database/rows'
+import { booleanColumn, queryStrings } from '@/database/rows'
 import { NATURAL_PRESET_ID, PRESETS } from '@/features/presets/presets'
 import {
   enhanceErrorCodeSchema,
@@ -100,16 +100,7 @@ export function listDeletedPage(database: Database, offset: number): Promise<Lib
 }
 
 /** For Select all, which also covers the pages that are not loaded. */
-export async function listFilteredIds(
-  database: Database,
-  filter: LibraryFilter
-): Promise<string[]> {
+export function listFilteredIds(database: Database, filter: LibraryFilter): Promise<string[]> {
   const { sql, parameters } = buildFilterCondition(filter)
-  const rows = await queryRows(
-    database,
-    z.object({ id: z.string() }),
-    `SELECT id FROM recordings WHERE ${sql}`,
-    parameters
-  )
-  return rows.map((row) => row.id)
+  return queryStrings(database, `SELECT id AS value FROM recordings WHERE ${sql}`, parameters)
 }

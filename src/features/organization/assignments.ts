@@ -1,5 +1,4 @@
-import { z } from 'zod'
-import { JSON_LIST, queryRows } from '@/database/rows'
+import { JSON_LIST, queryStrings } from '@/database/rows'
 import type { Database, SqlStatement } from '@/services/database'
 import type { Collection } from './collections'
 
@@ -43,20 +42,18 @@ export function setAssignment(
 }
 
 /** Returns the ids of the collections that hold every one of `recordingIds`. */
-export async function listSharedCollectionIds(
+export function listSharedCollectionIds(
   database: Database,
   recordingIds: string[]
 ): Promise<string[]> {
-  const rows = await queryRows(
+  return queryStrings(
     database,
-    z.object({ id: z.string() }),
     `WITH selection AS (SELECT id, project_id, folder_id FROM recordings WHERE id IN ${JSON_LIST})
-     SELECT id FROM (
+     SELECT id AS value FROM (
        SELECT project_id AS id FROM selection
        UNION ALL SELECT folder_id FROM selection
        UNION ALL SELECT tag_id FROM recording_tags WHERE recording_id IN (SELECT id FROM selection))
      WHERE id IS NOT NULL GROUP BY id HAVING count(*) = (SELECT count(*) FROM selection)`,
     [JSON.stringify(recordingIds)]
   )
-  return rows.map((row) => row.id)
 }

@@ -58,6 +58,15 @@ describe('collections', () => {
     )
   })
 
+  it('creates one collection for a double tap', async () => {
+    const { database } = await createTestApp()
+    const tag = { kind: 'tag', name: 'Drafts', color: '#3E5DE7' } as const
+
+    await Promise.allSettled([saveCollection(database, tag), saveCollection(database, tag)])
+
+    expect(await listCollections(database)).toHaveLength(1)
+  })
+
   it('sorts numbers in names by value', async () => {
     const { database } = await createTestApp()
     await saveCollection(database, buildCollection('project', 'Season 10'))

@@ -1,10 +1,11 @@
 import { z } from 'zod'
 import { queryValidRows } from '@/database/rows'
+import { parseTypedName } from '@/features/errors/parseTypedName'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { i18n } from '@/i18n'
 import type { Database } from '@/services/database'
 import { createId } from '@/utils/createId'
-import { collapseWhitespace, countCharacters } from '@/utils/text'
+import { createTaskQueue } from '@/utils/createTaskQueue'
 
 export const COLLECTION_KINDS = ['project', 'folder', 'tag'] as const
 export const MAX_COLLECTION_NAME_LENGTH = 40
@@ -59,14 +60,10 @@ export async function countRecordingsByCollection(
   return new Map(rows.map((row) => [row.id, row.count]))
 }
 
-async function validateName(database: Database, collection: Collection): Promise<void> {
-  const nameLength = countCharacters(collection.name)
-  if (nameLength === 0 || nameLength > MAX_COLLECTION_NAME_LENGTH) {
-    throw new UserFacingError(
-      `nameLength (${nameLength}) is outside 1 to ${MAX_COLLECTION_NAME_LENGTH}`,
-      i18n.t('organization:errors.nameLength', { limit: MAX_COLLECTION_NAME_LENGTH })
-    )
-  }
+async function requireUniqueName(
+  database: Database,
+  collection: Omit<Collection, 'color'>
+): Promise<void> {
   const isDuplicate = (await listCollections(database)).some(
     ({ id, kind, name }) =>
       id !== collection.id &&
@@ -81,20 +78,29 @@ async function validateName(database: Database, collection: Collection): Promise
   }
 }
 
+/** Saves run one at a time, so that the second of a double tap finds the name in use. */
+const enqueueSave = createTaskQueue()
+
 /** Creates a collection, or changes the one that has `id`. Returns its id. */
 export async function saveCollection(
   database: Database,
   { id = createId(), kind, name: typedName, color }: Omit<Collection, 'id'> & { id?: string }
 ): Promise<string> {
-  const name = collapseWhitespace(typedName).normalize('NFC')
-  await validateName(database, { id, kind, name, color })
-  await database.executeBatch([
-    {
-      sql: `INSERT INTO collections (id, kind, name, color) VALUES (?, ?, ?, ?)
-            ON CONFLICT (id) DO UPDATE SET name = excluded.name, color = excluded.color`,
-      parameters: [id, kind, name, color],
-    },
-  ])
+  const name = parseTypedName(
+    typedName,
+    MAX_COLLECTION_NAME_LENGTH,
+    i18n.t('organization:errors.nameLength', { limit: MAX_COLLECTION_NAME_LENGTH })
+  )
+  await enqueueSave(async () => {
+    await requireUniqueName(database, { id, kind, name })
+    await database.executeBatch([
+      {
+        sql: `INSERT INTO collections (id, kind, name, color) VALUES (?, ?, ?, ?)
+              ON CONFLICT (id) DO UPDATE SET name = excluded.name, color = excluded.color`,
+        parameters: [id, kind, name, color],
+      },
+    ])
+  })
   return id
 }
 

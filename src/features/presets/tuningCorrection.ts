@@ -1,5 +1,6 @@
 import type { SpeechSpectrum } from '@/services/audioProcessor'
 import { SPECTRUM_BAND_CENTERS_HZ } from '@/services/dspChain'
+import { clamp } from '@/utils/clamp'
 
 export const MAX_CORRECTION_DB = 12
 
@@ -21,10 +22,6 @@ const RELIABLE_SPEECH_MS = 30_000
 /** The RMS difference that the words alone can cause in a short take. */
 const PASSAGE_VARIATION_DB = 5
 const MAX_SHORT_TAKE_CONFIDENCE = 0.8
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value))
-}
 
 function computeWeightedMean(values: number[], weights: number[]): number {
   const weightSum = weights.reduce((sum, weight) => sum + weight, 0)

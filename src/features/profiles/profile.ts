@@ -60,7 +60,7 @@ export function listDefaultCandidates(database: Database): Promise<VoiceProfile[
 }
 
 /** Returns null for an unknown or corrupt profile. */
-export async function findProfile(
+async function findProfile(
   database: Database,
   profileId: string | null
 ): Promise<VoiceProfile | null> {

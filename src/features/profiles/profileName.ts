@@ -1,16 +1,14 @@
-import { UserFacingError } from '@/features/errors/userFacingError'
+import { parseTypedName } from '@/features/errors/parseTypedName'
 import { i18n } from '@/i18n'
-import { collapseWhitespace, countCharacters, truncateText } from '@/utils/text'
+import { truncateText } from '@/utils/text'
 
 export const MAX_PROFILE_NAME_LENGTH = 40
 
 /** Returns `typedName` as it is stored. Throws when it is empty or too long. */
 export function parseProfileName(typedName: string): string {
-  const name = collapseWhitespace(typedName)
-  const nameLength = countCharacters(name)
-  if (nameLength > 0 && nameLength <= MAX_PROFILE_NAME_LENGTH) return name
-  throw new UserFacingError(
-    `nameLength (${nameLength}) is outside 1 to ${MAX_PROFILE_NAME_LENGTH}`,
+  return parseTypedName(
+    typedName,
+    MAX_PROFILE_NAME_LENGTH,
     i18n.t('profiles:errors.nameLength', { limit: MAX_PROFILE_NAME_LENGTH })
   )
 }

@@ -14,6 +14,8 @@ import { CAPTURE_BYTES_PER_FRAME } from './storageLimits'
 
 /** iOS pads its WAV header to this size. */
 const MAX_HEADER_SIZE_BYTES = 4096
+/** A longer number is a date in the name of an imported file, such as "Recording 20260314". */
+const MAX_TITLE_DIGIT_COUNT = 5
 
 export interface SavedCapture {
   recordingId: string
@@ -27,8 +29,8 @@ async function createDefaultTitle(database: Database): Promise<string> {
   const highestNumber = await queryNumber(
     database,
     `SELECT max(CAST(substr(title, ?) AS INTEGER)) FROM recordings
-     WHERE NOT has_custom_title AND substr(title, 1, ?) = ?`,
-    [prefix.length + 1, prefix.length, prefix]
+     WHERE NOT has_custom_title AND substr(title, 1, ?) = ? AND length(title) <= ?`,
+    [prefix.length + 1, prefix.length, prefix, prefix.length + MAX_TITLE_DIGIT_COUNT]
   )
   return i18n.t('recorder:defaultTitle', { number: highestNumber + 1 })
 }

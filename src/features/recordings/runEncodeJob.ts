@@ -1,11 +1,11 @@
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
-import { acquireDecodedPcm, leaseOriginal } from '@/features/enhancement/sourceAudio'
+import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
+import { cacheDecodedPcm, leaseOriginal } from '@/features/enhancement/sourceAudio'
 import { runWithLease } from '@/features/files/lease'
 import { createOriginalPath, storeOriginal } from '@/features/files/originalFiles'
 import { runInTemporaryDirectory } from '@/features/files/temporaryFiles'
 import type { Job } from '@/features/jobs/job'
 import type { AppCore } from '@/features/runtime/appCore'
-import type { PcmSource } from '@/services/pcm'
 import { throwIfAborted, type TaskOptions } from '@/services/task'
 import { readRecording, type Recording } from './recording'
 
@@ -17,20 +17,6 @@ export const ENCODINGS = {
 } as const
 
 type Encoding = (typeof ENCODINGS)[keyof typeof ENCODINGS]
-
-/** Saves decoding the new original. Without space for the copy, it is decoded when needed. */
-async function cacheCapture(
-  core: AppCore,
-  recording: Recording,
-  capture: PcmSource
-): Promise<void> {
-  const lease = await acquireDecodedPcm(core, recording, async (outputPath) => {
-    await core.fileSystem.copyFile(capture.path, outputPath)
-    await core.fileSystem.flushFile(outputPath)
-    return capture
-  }).catch(() => null)
-  lease?.release()
-}
 
 async function replaceCapture(
   core: AppCore,
@@ -46,7 +32,10 @@ async function replaceCapture(
   await runInTemporaryDirectory(fileSystem, async (directory) => {
     const outputPath = `${directory}/original.m4a`
     await audioProcessor.encodeOriginal({ source, outputPath, codec, bitRate, tags: {} }, options)
-    await cacheCapture(core, recording, source)
+    await cacheDecodedPcm(core, recording, source, async (cachePath) => {
+      await fileSystem.copyFile(capturePath, cachePath)
+      await fileSystem.flushFile(cachePath)
+    })
     const originalPath = createOriginalPath('m4a')
     const statement = {
       sql: `UPDATE recordings
@@ -74,7 +63,7 @@ export async function runEncodeJob(core: AppCore, job: Job, options: TaskOptions
   const encoding = ENCODINGS[recording.pendingQuality]
   try {
     await runWithLease(Promise.resolve(leaseOriginal(core, recording)), (capturePath) =>
-      replaceCapture(core, recording, capturePath, encoding, options)
+      retryAfterPurge(() => replaceCapture(core, recording, capturePath, encoding, options))
     )
   } catch {
     throwIfAborted(options.signal)

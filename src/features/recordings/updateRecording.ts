@@ -1,7 +1,6 @@
-import { UserFacingError } from '@/features/errors/userFacingError'
+import { parseTypedName } from '@/features/errors/parseTypedName'
 import { i18n } from '@/i18n'
 import type { Database } from '@/services/database'
-import { collapseWhitespace, countCharacters } from '@/utils/text'
 import { MAX_TITLE_LENGTH } from './limits'
 
 export async function renameRecording(
@@ -9,14 +8,11 @@ export async function renameRecording(
   recordingId: string,
   typedTitle: string
 ): Promise<void> {
-  const title = collapseWhitespace(typedTitle)
-  const titleLength = countCharacters(title)
-  if (titleLength === 0 || titleLength > MAX_TITLE_LENGTH) {
-    throw new UserFacingError(
-      `titleLength (${titleLength}) is outside 1 to ${MAX_TITLE_LENGTH}`,
-      i18n.t('errors:titleLength', { limit: MAX_TITLE_LENGTH })
-    )
-  }
+  const title = parseTypedName(
+    typedTitle,
+    MAX_TITLE_LENGTH,
+    i18n.t('errors:titleLength', { limit: MAX_TITLE_LENGTH })
+  )
   await database.executeBatch([
     {
       sql: 'UPDATE recordings SET title = ?, has_custom_title = 1 WHERE id = ?',

@@ -8,12 +8,12 @@ import { addSampleRecording, saveTestCut } from '@dev/samples/sampleRecording'
 import sampleSegments from '@dev/samples/speechTranscript.json'
 import { createTestApp } from '@dev/testing/createTestApp'
 import { grantPro, refundPro } from '@dev/testing/grantPro'
+import { hashOriginal, readOriginalPath } from '@dev/testing/storedFiles'
 import { queryNumber } from '@/database/rows'
 import { ProRequiredError } from '@/features/billing/entitlement'
 import { SYNTHESIZED_COMMENT } from '@/features/export/audioTags'
 import { OUTPUT_PROFILES } from '@/features/export/outputProfiles'
 import { writeEnhancedFile } from '@/features/export/writeEnhancedFile'
-import { resolveDataPath } from '@/features/files/originalFiles'
 import { readRecording } from '@/features/recordings/recording'
 import { listSegments } from '@/features/transcripts/transcript'
 import type { TaskOptions } from '@/services/task'
@@ -30,11 +30,6 @@ async function createSource() {
       options
     )
   return { app, sourceId, readSource }
-}
-
-async function getOriginalPath(app: HeadlessApp, recordingId: string) {
-  const { originalPath } = await readRecording(app.database, recordingId)
-  return resolveDataPath(app.fileSystem, originalPath)
 }
 
 /** Measured by FFmpeg: the time at which each sound starts after a silence. */
@@ -89,7 +84,7 @@ describe('the new recording', () => {
     const readState = async () => [
       await readRecording(app.database, sourceId),
       await listSegments(app.database, sourceId),
-      await app.fileSystem.hashFile(await getOriginalPath(app, sourceId)),
+      await hashOriginal(app, sourceId),
     ]
     const expectedState = await readState()
 
@@ -103,7 +98,7 @@ describe('the new recording', () => {
 
     const { recordingId } = await readSource()
 
-    expect(probeComment(await getOriginalPath(app, recordingId))).toBe(SYNTHESIZED_COMMENT)
+    expect(probeComment(await readOriginalPath(app, recordingId))).toBe(SYNTHESIZED_COMMENT)
   })
 
   it.each(['m4a', 'wav'] as const)('carries the mark in an exported %s', async (format) => {
@@ -134,7 +129,7 @@ describe('timing', () => {
 
     const { recordingId, delayedCount } = await readSource()
 
-    const onsetsMs = measureOnsetsMs(await getOriginalPath(app, recordingId))
+    const onsetsMs = measureOnsetsMs(await readOriginalPath(app, recordingId))
     const errorsMs = sampleSegments.map(({ startMs }, index) =>
       Math.abs(onsetsMs[index]! - startMs)
     )

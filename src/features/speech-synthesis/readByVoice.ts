@@ -20,7 +20,12 @@ import { interpolateWords } from '@/features/transcripts/words'
 import { i18n } from '@/i18n'
 import type { Clip } from '@/services/audioProcessor'
 import { convertFramesToMs, convertMsToFrames, SAMPLE_RATE } from '@/services/pcm'
-import { scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task'
+import {
+  addProgressListener,
+  scaleProgress,
+  throwIfAborted,
+  type TaskOptions,
+} from '@/services/task'
 import { createId } from '@/utils/createId'
 import { countCharacters, truncateText } from '@/utils/text'
 import { buildScript } from './script'
@@ -170,11 +175,9 @@ export async function readByVoice(
 ): Promise<ReadByVoiceResult> {
   await requirePro(core.database, 'read-by-voice')
   await core.settings.updateSettings({ voiceId: request.voiceId })
-  return core.backgroundWork.runInBackground('processing', (reportProgress) => {
-    function onProgress(fraction: number): void {
-      reportProgress(fraction)
-      options.onProgress?.(fraction)
-    }
-    return retryAfterPurge(() => createNarration(core, request, { ...options, onProgress }))
-  })
+  return core.backgroundWork.runInBackground('processing', (reportProgress) =>
+    retryAfterPurge(() =>
+      createNarration(core, request, addProgressListener(options, reportProgress))
+    )
+  )
 }

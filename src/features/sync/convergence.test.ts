@@ -9,6 +9,7 @@ import {
   type TestPhone,
 } from '@dev/testing/syncedPhones'
 import { addEveryKindOfItem, storeCut } from '@dev/testing/testLibrary'
+import { queryStrings } from '@/database/rows'
 import { deleteCollection, saveCollection } from '@/features/organization/collections'
 import { deleteProfile } from '@/features/profiles/deleteProfile'
 import { addMarker } from '@/features/recordings/markers'
@@ -20,7 +21,6 @@ import {
 import { renameRecording } from '@/features/recordings/updateRecording'
 import { ServiceError } from '@/services/serviceError'
 import { createId } from '@/utils/createId'
-import { queryStrings } from './queryStrings'
 
 interface Step {
   phone: TestPhone

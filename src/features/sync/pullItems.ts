@@ -1,3 +1,4 @@
+import { queryStrings } from '@/database/rows'
 import { ensureFreeSpace } from '@/features/cache/cacheSpace'
 import { ensureDefaultProfile } from '@/features/profiles/profile'
 import type { AppCore } from '@/features/runtime/appCore'
@@ -9,7 +10,6 @@ import { CHUNK_SIZE_BYTES, DamagedObjectError, type Vault } from './cloud/vault'
 import type { DownloadDirectory } from './downloadDirectory'
 import { DamagedItemError, type RecordingItem } from './items/libraryItem'
 import { mergeIncomingItem } from './items/mergeIncomingItem'
-import { queryStrings } from './queryStrings'
 import { runConcurrently } from './runConcurrently'
 
 /** Downloads start without the user, so they leave room to record. */

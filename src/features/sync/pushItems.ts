@@ -1,4 +1,4 @@
-import { queryNumber } from '@/database/rows'
+import { queryNumber, queryStrings } from '@/database/rows'
 import type { AppCore } from '@/features/runtime/appCore'
 import { hasErrorCode } from '@/services/serviceError'
 import { throwIfAborted, type TaskOptions } from '@/services/task'
@@ -11,7 +11,6 @@ import { OBJECT_TYPES, RECORD_TYPES } from './cloud/objectNames'
 import { CHUNK_SIZE_BYTES, type Vault } from './cloud/vault'
 import { DamagedItemError, type RecordingItem } from './items/libraryItem'
 import { readLocalItem, type LocalItem } from './items/readLocalItem'
-import { queryStrings } from './queryStrings'
 import { runConcurrently } from './runConcurrently'
 import { buildMarkSyncedStatement, QUEUED_ITEMS } from './syncSummary'
 

@@ -1,3 +1,4 @@
+import { queryStrings } from '@/database/rows'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import type { AppRuntime } from '@/features/runtime/appRuntime'
 import { i18n } from '@/i18n'
@@ -6,7 +7,6 @@ import { deleteCloudObjects, refreshCloudIndex } from './cloud/cloudIndex'
 import { parseRecoveryCode, RECOVERY_CODE_LENGTH } from './cloud/recoveryCode'
 import { activateKey, findActiveKey, listCloudKeyIds } from './cloud/syncKeys'
 import { computeKeyId } from './cloud/vault'
-import { queryStrings } from './queryStrings'
 
 /** Turning sync off keeps the cloud copy and the key. */
 export async function setSyncEnabled(runtime: AppRuntime, isSyncEnabled: boolean): Promise<void> {

@@ -36,3 +36,7 @@ export function mergeRanges(ranges: TimeRange[]): TimeRange[] {
 export function getRangeDurationMs({ startMs, endMs }: TimeRange): number {
   return endMs - startMs
 }
+
+export function getMidpointMs({ startMs, endMs }: TimeRange): number {
+  return (startMs + endMs) / 2
+}

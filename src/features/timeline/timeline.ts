@@ -1,7 +1,7 @@
 import { convertMsToFrames, type EditPlan, type FrameRange } from '@/services/pcm'
 import { findLastIndexAtOrBefore } from '@/utils/findLastIndexAtOrBefore'
 import type { EditOperation } from './editOperation'
-import { subtractRanges, type TimeRange } from './timeRange'
+import { getMidpointMs, subtractRanges, type TimeRange } from './timeRange'
 
 /** A range of source time that the edits keep. */
 export interface KeptRange extends TimeRange {
@@ -87,7 +87,7 @@ export function isTimeRemoved(timeline: TimeMapping, sourceTimeMs: number): bool
 
 /** A word counts as cut when its midpoint is, so that a cut near its edge does not drop it. */
 export function isWordRemoved(timeline: TimeMapping, word: TimeRange): boolean {
-  return isTimeRemoved(timeline, (word.startMs + word.endMs) / 2)
+  return isTimeRemoved(timeline, getMidpointMs(word))
 }
 
 /** A join maps to the start of the range that follows it. */

@@ -36,11 +36,11 @@ export function findClosestLanguage<Language extends { languageTag: string; isIn
     .sort((first, second) => getScore(second) - getScore(first))[0]
 }
 
-export function getPhoneLanguageTag({ locale }: Pick<AppCore, 'locale'>): string {
-  return locale.getLanguageTags()[0] ?? 'en-US'
-}
-
 /** The language of each recording for which the user has chosen none. */
 export function getDefaultLanguageTag(core: Pick<AppCore, 'locale' | 'settings'>): string {
-  return core.settings.state.getState().transcriptLanguageTag ?? getPhoneLanguageTag(core)
+  return (
+    core.settings.state.getState().transcriptLanguageTag ??
+    core.locale.getLanguageTags()[0] ??
+    'en-US'
+  )
 }

@@ -1,7 +1,8 @@
+import { findQuietTimeRanges } from '@/features/enhancement/quietRanges'
 import type { SourceAudio } from '@/features/enhancement/sourceAudio'
-import type { TimeRange } from '@/features/timeline/timeRange'
+import { getMidpointMs, type TimeRange } from '@/features/timeline/timeRange'
 import type { AudioProcessor } from '@/services/audioProcessor'
-import { convertFramesToMs, convertMsToFrames } from '@/services/pcm'
+import { convertFramesToMs } from '@/services/pcm'
 import { findLastIndexAtOrBefore } from '@/utils/findLastIndexAtOrBefore'
 
 /** A part of a recording that is recognised on its own. */
@@ -24,13 +25,9 @@ const WORD_GAP = { belowLoudnessDb: 8, minDurationMs: 100 }
 /** How far past its preferred duration a chunk may run to reach a pause. */
 const MAX_EXTENSION_MS = 25_000
 
-function getMidpointMs(range: TimeRange): number {
-  return Math.round((range.startMs + range.endMs) / 2)
-}
-
 function findFirstMidpointAfter(ranges: TimeRange[], timeMs: number): number {
   const range = ranges[findLastIndexAtOrBefore(ranges, timeMs, getMidpointMs) + 1]
-  return range ? getMidpointMs(range) : Infinity
+  return range ? Math.round(getMidpointMs(range)) : Infinity
 }
 
 function findChunkEndMs(input: ChunkingInput, startMs: number): number {
@@ -72,21 +69,16 @@ export async function findChunks(
   const { loudnessLufs } = analysis
   if (loudnessLufs === null) return []
 
-  const findQuietTimeRanges = async (kind: typeof PAUSE): Promise<TimeRange[]> => {
-    const ranges = await audioProcessor.findQuietRanges({
+  const findRanges = ({ belowLoudnessDb, minDurationMs }: typeof PAUSE): Promise<TimeRange[]> =>
+    findQuietTimeRanges(audioProcessor, {
       analysisPath: analysis.path,
-      thresholdDb: loudnessLufs - kind.belowLoudnessDb,
-      minFrameCount: convertMsToFrames(kind.minDurationMs),
+      thresholdDb: loudnessLufs - belowLoudnessDb,
+      minDurationMs,
     })
-    return ranges.map((range) => ({
-      startMs: convertFramesToMs(range.startFrame),
-      endMs: convertFramesToMs(range.endFrame),
-    }))
-  }
   return planChunks({
     durationMs: convertFramesToMs(pcm.frameCount),
     preferredDurationMs,
-    pauses: await findQuietTimeRanges(PAUSE),
-    wordGaps: await findQuietTimeRanges(WORD_GAP),
+    pauses: await findRanges(PAUSE),
+    wordGaps: await findRanges(WORD_GAP),
   })
 }

@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
-import { createTestApp } from '@dev/testing/createTestApp'
+import { createTestApp, relaunchTestApp } from '@dev/testing/createTestApp'
 import { addTestRecording } from '@dev/testing/testRecordings'
 import { listSuggestions } from '@/features/suggestions/suggestion'
 import { findTranscript } from './transcript'
@@ -53,4 +53,14 @@ it('transcribes once the user has granted the permission', async () => {
   await returnToForeground(app, recordingId)
 
   expect((await findTranscript(app.database, recordingId))?.segments).toHaveLength(1)
+})
+
+it('transcribes at launch when the permission was granted while the app was closed', async () => {
+  const app = await createTestApp()
+  app.fakes.transcriber.isPermitted = false
+  const recordingId = await addTestRecording(app)
+
+  const { database } = await relaunchTestApp(app)
+
+  await expect.poll(() => findTranscript(database, recordingId), { timeout: 10_000 }).not.toBeNull()
 })

@@ -1,5 +1,4 @@
-import { z } from 'zod'
-import { JSON_LIST, queryNumber, queryRows } from '@/database/rows'
+import { JSON_LIST, queryNumber, queryStrings } from '@/database/rows'
 import type { AppCore } from '@/features/runtime/appCore'
 import type { Unsubscribe } from '@/services/task'
 import { logError } from '@/utils/logError'
@@ -11,9 +10,8 @@ const FAILED_JOBS = `
   SELECT 'transcribe' AS kind, recording_id FROM transcription_requests WHERE failure = 'failed'
   UNION ALL SELECT 'suggest', recording_id FROM suggestions WHERE kind = 'failure'`
 
-async function listFailedJobKeys({ database }: AppCore): Promise<string[]> {
-  const sql = `SELECT kind || recording_id AS key FROM (${FAILED_JOBS})`
-  return (await queryRows(database, z.object({ key: z.string() }), sql)).map((row) => row.key)
+function listFailedJobKeys({ database }: AppCore): Promise<string[]> {
+  return queryStrings(database, `SELECT kind || recording_id AS value FROM (${FAILED_JOBS})`)
 }
 
 async function retryNewFailures(core: AppCore, earlierKeys: string[]): Promise<void> {
@@ -46,7 +44,8 @@ async function retryResolvedFailures(core: AppCore): Promise<void> {
 /**
  * When the app returns to the foreground, queues the transcriptions and suggestions that failed in
  * the background, where the system can refuse its models, and the transcriptions whose permission
- * or model has arrived since. A job that failed in the foreground waits for the user's retry.
+ * or model has arrived since, which it also does at launch. A job that failed in the foreground
+ * waits for the user's retry.
  */
 export function retrySpeechJobsOnForeground(core: AppCore): Unsubscribe {
   let pendingEarlierKeys: Promise<string[]> | null = null
@@ -62,6 +61,7 @@ export function retrySpeechJobsOnForeground(core: AppCore): Unsubscribe {
     await retryResolvedFailures(core)
   }
 
+  retryResolvedFailures(core).catch(logError)
   return core.appLifecycle.subscribeToForeground((isInForeground) => {
     handleChange(isInForeground).catch(logError)
   })

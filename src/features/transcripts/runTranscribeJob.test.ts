@@ -1,7 +1,11 @@
 import { rmSync } from 'node:fs'
 import { describe, expect, it, vi } from 'vitest'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
-import { addSampleRecording, importSampleRecording } from '@dev/samples/sampleRecording'
+import {
+  addSampleRecording,
+  buildTestSegment,
+  importSampleRecording,
+} from '@dev/samples/sampleRecording'
 import sampleSegments from '@dev/samples/speechTranscript.json'
 import { createTestApp, relaunchTestApp } from '@dev/testing/createTestApp'
 import { addTestRecording, importTestRecording } from '@dev/testing/testRecordings'
@@ -13,7 +17,7 @@ import {
   requestTranscription,
   setDefaultLanguage,
 } from './requestTranscription'
-import { findTranscript, listSegments } from './transcript'
+import { buildSaveTranscriptStatements, findTranscript, listSegments } from './transcript'
 import { readTranscriptionStatus } from './transcriptionStatus'
 
 const english = { languageTag: 'en-US', name: 'English', isInstalled: false }
@@ -55,6 +59,21 @@ describe('a new recording', () => {
     const recordingId = await addTestRecording(app, { samples: new Float32Array(96_000) })
 
     expect(await findTranscript(app.database, recordingId)).toMatchObject({ segments: [] })
+  })
+
+  it('keeps a transcript that syncs from another phone while its own is running', async () => {
+    const app = await createTestApp({ controls: { transcriber: 'stalled' } })
+    const recordingId = await importTestRecording(app)
+    await expect.poll(() => app.fakes.transcriber.requests).toHaveLength(1)
+    const segments = [buildTestSegment('Corrected elsewhere', 0, 1000)]
+
+    await app.database.executeBatch(
+      buildSaveTranscriptStatements(recordingId, { languageTag: 'en-US', segments })
+    )
+    app.controls.setState({ transcriber: 'ready' })
+    await app.jobQueue.waitUntilIdle()
+
+    expect(await listSegments(app.database, recordingId)).toEqual(segments)
   })
 
   it('is enhanced while its transcription is still running', async () => {

@@ -1,3 +1,4 @@
+import { queryNumber } from '@/database/rows'
 import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
 import { acquireSourceAudio } from '@/features/enhancement/sourceAudio'
 import { runWithLease } from '@/features/files/lease'
@@ -15,6 +16,13 @@ import {
 } from './transcriptionStatus'
 
 const DECODING_FRACTION = 0.05
+
+/** True when a first transcription finds that another phone's transcript has synced meanwhile. */
+async function isSuperseded({ database }: AppCore, recordingId: string): Promise<boolean> {
+  const sql = `SELECT count(*) FROM transcripts WHERE recording_id = ?
+               AND recording_id NOT IN (SELECT recording_id FROM transcription_requests)`
+  return (await queryNumber(database, sql, [recordingId])) > 0
+}
 
 /** Saves the transcript and returns null, or returns why this device cannot make one. */
 async function transcribeRecording(
@@ -36,9 +44,12 @@ async function transcribeRecording(
     (source) =>
       transcribeSource(core, source, languageTag, scaleProgress(options, DECODING_FRACTION, 1))
   )
+  const saveStatements = (await isSuperseded(core, recordingId))
+    ? []
+    : buildSaveTranscriptStatements(recordingId, { languageTag, segments })
   throwIfAborted(options.signal)
   await core.database.executeBatch([
-    ...buildSaveTranscriptStatements(recordingId, { languageTag, segments }),
+    ...saveStatements,
     { sql: 'DELETE FROM transcription_chunks WHERE recording_id = ?', parameters: [recordingId] },
     buildEnqueueStatement('suggest', recordingId),
   ])

@@ -1,8 +1,7 @@
-import { JSON_LIST, queryNumber } from '@/database/rows'
+import { JSON_LIST, queryNumber, queryStrings } from '@/database/rows'
 import type { AppCore } from '@/features/runtime/appCore'
 import type { Database, SqlStatement } from '@/services/database'
 import type { TaskOptions } from '@/services/task'
-import { queryStrings } from '../queryStrings'
 import { runConcurrently } from '../runConcurrently'
 import { NAME_PREFIX } from './objectNames'
 

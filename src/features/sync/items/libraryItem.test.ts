@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest'
 import { createTestApp } from '@dev/testing/createTestApp'
-import { queryStrings } from '../queryStrings'
+import { queryStrings } from '@/database/rows'
 import { COLUMN_SCHEMAS, TABLE_NAMES } from './libraryItem'
 
 /** Columns that travel in another form, never change, or describe only this phone's copy. */
