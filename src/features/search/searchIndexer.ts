@@ -15,6 +15,12 @@ export interface SearchIndexer {
 /** Small enough that one batch does not hold up the JS thread. */
 const BATCH_SIZE = 5
 
+/**
+ * The recording's creation time in seconds, made unique by its rowid. FTS5 returns matches in the
+ * order of this id, so a search can stop after the newest page.
+ */
+const DOCUMENT_ID = '(created_at / 1000) << 20 | (rowid & 0xfffff)'
+
 const staleDocumentSchema = z.object({
   id: z.string(),
   revision: z.number(),
@@ -47,8 +53,8 @@ async function buildIndexStatements(
   return [
     { sql: 'DELETE FROM search_documents WHERE recording_id = ?', parameters: [id] },
     {
-      sql: `INSERT INTO search_documents (title, tags, transcript, segment_offsets, recording_id)
-            SELECT ?, ?, ?, ?, id FROM recordings WHERE id = ?`,
+      sql: `INSERT INTO search_documents (title, tags, transcript, segment_offsets, recording_id, id)
+            SELECT ?, ?, ?, ?, id, ${DOCUMENT_ID} FROM recordings WHERE id = ?`,
       parameters: [
         normalizeSearchText(title),
         normalizeSearchText(tags),

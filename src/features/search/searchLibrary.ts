@@ -48,10 +48,11 @@ export async function searchLibrary(
   const matches = await queryRows(
     database,
     z.object({ id: z.string() }),
-    `SELECT recordings.id FROM recordings
-     CROSS JOIN search_documents ON search_documents.recording_id = recordings.id
-     WHERE ${condition.sql} AND +search_documents.id IN (SELECT rowid FROM search_index WHERE search_index MATCH ?)
-     ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
+    `SELECT recordings.id FROM search_index
+     CROSS JOIN search_documents ON search_documents.id = search_index.rowid
+     CROSS JOIN recordings ON recordings.id = search_documents.recording_id
+     WHERE ${condition.sql} AND search_index MATCH ?
+     ORDER BY search_index.rowid DESC LIMIT ? OFFSET ?`,
     [...condition.parameters, buildMatchExpression(tokens), SEARCH_PAGE_SIZE, offset]
   )
   const items = await queryLibraryItems(
