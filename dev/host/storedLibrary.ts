@@ -1,10 +1,8 @@
 import { randomBytes } from 'node:crypto'
+import { buildRecordingRowStatements } from '@dev/testing/insertRecordingRows'
 import { createOriginalPath, resolveDataPath, storeOriginal } from '@/features/files/originalFiles'
 import { runInTemporaryDirectory } from '@/features/files/temporaryFiles'
-import { buildCancelStatement } from '@/features/jobs/job'
-import { buildInsertRecordingStatements } from '@/features/recordings/newRecording'
 import type { AppCore } from '@/features/runtime/appCore'
-import { buildSaveTranscriptStatements, buildSegment } from '@/features/transcripts/transcript'
 import { createId } from '@/utils/createId'
 
 const BLOCK_SIZE_BYTES = 1024 ** 2
@@ -19,34 +17,21 @@ interface StoredRecordingOptions {
 /** Adds a recording whose original is random bytes, and runs no job on it. Returns its id. */
 export async function addStoredRecording(
   core: AppCore,
-  { title = 'Stored take', sizeBytes = 1000, sentences = [] }: StoredRecordingOptions = {}
+  { title = 'Stored take', sizeBytes = 1000, sentences }: StoredRecordingOptions = {}
 ): Promise<string> {
   const id = createId()
   const originalPath = createOriginalPath('m4a')
-  const segments = sentences.map((sentence, sentenceIndex) => {
-    const words = sentence.split(' ').map((text, wordIndex) => {
-      const startMs = sentenceIndex * 4000 + wordIndex * 300
-      return { text, startMs, endMs: startMs + 250 }
-    })
-    return buildSegment(words, 0.9)
+  const statements = buildRecordingRowStatements({
+    id,
+    title,
+    createdAt: core.clock.getTimeMs(),
+    durationMs: 60_000,
+    originalPath,
+    originalSizeBytes: sizeBytes,
+    bitDepth: 0,
+    codec: 'aac',
+    lines: sentences,
   })
-  const statements = [
-    ...buildInsertRecordingStatements({
-      id,
-      title,
-      createdAt: core.clock.getTimeMs(),
-      durationMs: 60_000,
-      originalPath,
-      originalSizeBytes: sizeBytes,
-      sampleRate: 48_000,
-      bitDepth: 0,
-      codec: 'aac',
-    }),
-    buildCancelStatement('render', id),
-    ...(segments.length > 0
-      ? buildSaveTranscriptStatements(id, { languageTag: 'en', segments })
-      : []),
-  ]
 
   await runInTemporaryDirectory(core.fileSystem, async (directory) => {
     const temporaryPath = `${directory}/original`

@@ -9,6 +9,7 @@ import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { addStoredRecording, describeLibrary } from '@dev/host/storedLibrary'
 import { createTestApp, createTestDirectory } from '@dev/testing/createTestApp'
 import { jsonMutationArbitrary } from '@dev/testing/jsonMutations'
+import { listCacheFiles } from '@dev/testing/storedFiles'
 import { addEveryKindOfItem } from '@dev/testing/testLibrary'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { deleteRecordings, purgeRecordings } from '@/features/recordings/recentlyDeleted'
@@ -52,12 +53,6 @@ function changeItem(directory: string, id: string, change: (text: string) => str
   const previousChecksum = hashItem()
   changeText(path, change)
   changeText(join(directory, 'manifest.json'), (text) => text.replace(previousChecksum, hashItem()))
-}
-
-function listTemporaryFiles({ fileSystem }: HeadlessApp) {
-  return readdirSync(fileSystem.cacheDirectory, { recursive: true, withFileTypes: true }).filter(
-    (entry) => entry.isFile()
-  )
 }
 
 describe('exportArchive', () => {
@@ -111,7 +106,27 @@ describe('exportArchive', () => {
     await addStoredRecording(app)
 
     await expect(exportArchive(app)).rejects.toMatchObject({ code: 'disk-full' })
-    expect(listTemporaryFiles(app)).toEqual([])
+    expect(listCacheFiles(app)).toEqual([])
+  })
+
+  it('starts again when the system purges a staged original', async () => {
+    let isPurged = false
+    const app = await createTestApp({
+      overrideServices: ({ zipArchiver }) => ({
+        zipArchiver: overrideMethods(zipArchiver, {
+          createArchive(directory, archivePath) {
+            if (!isPurged) rmSync(join(directory, 'Recordings', 'Take.m4a'))
+            isPurged = true
+            return zipArchiver.createArchive(directory, archivePath)
+          },
+        }),
+      }),
+    })
+    await addStoredRecording(app, { title: 'Take' })
+
+    const directory = await unpack(app, (await exportArchive(app)).path)
+
+    expect(readdirSync(join(directory, 'Recordings'))).toEqual(['Take.m4a'])
   })
 
   it('replaces the previous archive', async () => {
@@ -119,7 +134,7 @@ describe('exportArchive', () => {
 
     await exportArchive(source)
 
-    expect(listTemporaryFiles(source)).toHaveLength(1)
+    expect(listCacheFiles(source)).toHaveLength(1)
   })
 
   it('leaves no file when it is cancelled', async () => {
@@ -133,7 +148,7 @@ describe('exportArchive', () => {
     })
 
     await expect(result).rejects.toMatchObject({ code: 'cancelled' })
-    expect(listTemporaryFiles(app)).toEqual([])
+    expect(listCacheFiles(app)).toEqual([])
   })
 })
 
@@ -200,7 +215,7 @@ describe('a refused archive', () => {
       userMessage: expect.stringMatching(message),
     })
     expect(await describeLibrary(app)).toEqual(library)
-    expect(listTemporaryFiles(app)).toEqual([])
+    expect(listCacheFiles(app)).toEqual([])
   }
 
   it.each<[string, RegExp, (directory: string) => void]>([
@@ -266,7 +281,7 @@ describe('a refused archive', () => {
       )
 
       expect((await describeLibrary(app)).recordings).toHaveLength(recordingCount)
-      expect(listTemporaryFiles(app)).toEqual([])
+      expect(listCacheFiles(app)).toEqual([])
     }
   )
 })

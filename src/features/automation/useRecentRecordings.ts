@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import { z } from 'zod'
-import { queryRows } from '@/database/rows'
+import { queryValidRows } from '@/database/rows'
 import { useDatabaseQuery } from '@/features/runtime/useDatabaseQuery'
 
 const recentRecordingSchema = z.object({ id: z.string(), title: z.string() })
@@ -11,7 +11,7 @@ export function useRecentRecordings(): UseQueryResult<z.infer<typeof recentRecor
     queryKey: ['recentRecordings'],
     tables: ['recordings'],
     queryFn: ({ database }) =>
-      queryRows(
+      queryValidRows(
         database,
         recentRecordingSchema,
         'SELECT id, title FROM recordings WHERE deleted_at IS NULL ORDER BY created_at DESC LIMIT 5'

@@ -132,7 +132,7 @@ describe('audio', () => {
     await runExport()
     await runExport()
 
-    const expectedPath = expect.stringMatching(/^[\w-]+\/Q-A 1\.m4a$/)
+    const expectedPath = expect.stringMatching(/^retained\/[\w-]+\/Q-A 1\.m4a$/)
     expect(listTemporaryFiles()).toEqual([expectedPath, expectedPath])
   })
 })

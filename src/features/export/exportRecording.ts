@@ -5,7 +5,7 @@ import { leaseOriginal } from '@/features/enhancement/sourceAudio'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { runWithLease } from '@/features/files/lease'
 import { getFileExtension } from '@/features/files/originalFiles'
-import { createTemporaryDirectory } from '@/features/files/temporaryFiles'
+import { createRetainedDirectory } from '@/features/files/temporaryFiles'
 import { readRecording, type Recording } from '@/features/recordings/recording'
 import type { AppCore } from '@/features/runtime/appCore'
 import { buildTimeline } from '@/features/timeline/timeline'
@@ -154,7 +154,7 @@ async function writeFiles(
   options: TaskOptions
 ): Promise<ExportResult> {
   const recording = await readRecording(core.database, request.recordingId)
-  const directory = await createTemporaryDirectory(core.fileSystem)
+  const directory = await createRetainedDirectory(core.fileSystem)
   const job = { core, recording, directory, options }
   try {
     const textFiles = await writeTextFiles(job, request)

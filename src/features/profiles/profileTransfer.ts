@@ -1,6 +1,6 @@
 import { hasPro, ProRequiredError } from '@/features/billing/entitlement'
 import { buildFileName } from '@/features/export/fileNames'
-import { createTemporaryDirectory, runInTemporaryDirectory } from '@/features/files/temporaryFiles'
+import { createRetainedDirectory, runInTemporaryDirectory } from '@/features/files/temporaryFiles'
 import type { AppCore } from '@/features/runtime/appCore'
 import { i18n } from '@/i18n'
 import type { IncomingFile } from '@/services/userInterface'
@@ -17,7 +17,7 @@ import { countProfileRecordings, createProfile, saveProfile } from './updateProf
 /** Writes the profile file, and opens the share sheet with it. */
 export async function shareProfile(core: AppCore, profileId: string): Promise<void> {
   const profile = await readProfile(core.database, profileId)
-  const directory = await createTemporaryDirectory(core.fileSystem)
+  const directory = await createRetainedDirectory(core.fileSystem)
   const path = `${directory}/${buildFileName(profile.name, PROFILE_FILE_EXTENSION)}`
   await core.fileSystem.writeText(path, formatProfileFile(profile))
   // Some apps rename an attachment to suit a specific MIME type, which would lose the extension.

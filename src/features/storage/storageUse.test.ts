@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest'
 import { addStoredRecording, describeLibrary } from '@dev/host/storedLibrary'
 import { createTestApp } from '@dev/testing/createTestApp'
+import { listCacheFiles } from '@dev/testing/storedFiles'
 import { addTestRecording } from '@dev/testing/testRecordings'
+import { exportArchive } from '@/features/archive/exportArchive'
 import { deleteRecordings } from '@/features/recordings/recentlyDeleted'
 import { freeCacheSpace, readStorageUse } from './storageUse'
 
@@ -24,4 +26,23 @@ it('frees the whole cache and keeps the originals', async () => {
   expect(await freeCacheSpace(app)).toBe(cacheBytes)
   expect(cacheBytes).toBeGreaterThan(0)
   expect(await describeLibrary(app)).toEqual(library)
+})
+
+it('counts an exported file as cache', async () => {
+  const app = await createTestApp()
+
+  const { path } = await exportArchive(app)
+
+  expect((await readStorageUse(app)).bytesByCategory.cache).toBe(
+    await app.fileSystem.getFileSize(path)
+  )
+})
+
+it('deletes exported files with the cache', async () => {
+  const app = await createTestApp()
+  await exportArchive(app)
+
+  await freeCacheSpace(app)
+
+  expect(listCacheFiles(app)).toEqual([])
 })

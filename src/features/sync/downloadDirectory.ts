@@ -1,4 +1,4 @@
-import { createTemporaryDirectory } from '@/features/files/temporaryFiles'
+import { createRetainedDirectory } from '@/features/files/temporaryFiles'
 import type { FileSystem } from '@/services/fileSystem'
 
 /** Holds partial downloads from one pass to the next, so that a lost connection costs one chunk. */
@@ -12,7 +12,7 @@ export function createDownloadDirectory(fileSystem: FileSystem): DownloadDirecto
 
   return {
     async preparePath() {
-      const candidatePath = path ?? (await createTemporaryDirectory(fileSystem))
+      const candidatePath = path ?? (await createRetainedDirectory(fileSystem))
       // A concurrent call may have created a directory meanwhile.
       path ??= candidatePath
       if (path !== candidatePath) await fileSystem.deletePath(candidatePath)
