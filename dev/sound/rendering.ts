@@ -3,6 +3,7 @@ import { PROJECT_DIRECTORY } from '@dev/engine/engineBuild'
 import { EngineFixture } from '@dev/engine/engineFixture'
 import { decodeWithFfmpeg } from '@dev/engine/ffmpeg'
 import { createHostAudioProcessor } from '@dev/host/createHostAudioProcessor'
+import { createSampleRenderer } from '@/features/audition/sampleRenderer'
 import { buildDspChain } from '@/features/presets/buildDspChain'
 import { NATURAL_PRESET_ID } from '@/features/presets/presets'
 import { createDefaultSettings, type SoundSettings } from '@/features/presets/soundSettings'
@@ -15,16 +16,13 @@ export function createSettings(overrides: Partial<SoundSettings> = {}): SoundSet
 }
 
 /** Renders `samples` as the app does, with noise removal and tuning where the settings ask. */
-export async function renderWithSettings(
+export function renderWithSettings(
   samples: Float32Array,
   overrides: Partial<SoundSettings> = {}
 ): Promise<SampleRenderResult> {
-  const processor = createHostAudioProcessor()
-  const settings = createSettings(overrides)
-  const spectrum = settings.tuning > 0 ? await processor.measureSampleSpectrum(samples) : null
-  const denoisedSamples = settings.noiseRemoval > 0 ? await processor.denoiseSamples(samples) : null
-  const chain = buildDspChain(settings, spectrum)
-  return processor.renderSamples({ samples, denoisedSamples, chain })
+  const { signal } = new AbortController()
+  const renderer = createSampleRenderer(createHostAudioProcessor(), samples, signal)
+  return renderer.renderSample(createSettings(overrides))
 }
 
 /** Renders `samples` through `stages` alone. */

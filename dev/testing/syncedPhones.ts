@@ -2,7 +2,6 @@ import { readdirSync } from 'node:fs'
 import { overrideMethods } from '@dev/fakes/overrideMethods'
 import { addStoredRecording, describeLibrary } from '@dev/host/storedLibrary'
 import type { HeadlessApp, HeadlessAppOptions } from '@dev/host/startHeadlessApp'
-import { deleteRecordings, purgeRecordings } from '@/features/recordings/recentlyDeleted'
 import { readRecording } from '@/features/recordings/recording'
 import { readRecoveryCode } from '@/features/sync/cloud/syncKeys'
 import { joinWithRecoveryCode, setSyncEnabled } from '@/features/sync/syncActions'
@@ -92,11 +91,6 @@ export async function syncPhones(phones: HeadlessApp[], roundCount = 2): Promise
 
 export async function readSyncState(phone: HeadlessApp, recordingId: string): Promise<string> {
   return (await readRecording(phone.database, recordingId)).syncState
-}
-
-export async function purgeRecording(phone: HeadlessApp, recordingId: string): Promise<void> {
-  await deleteRecordings(phone, [recordingId])
-  await purgeRecordings(phone, [recordingId])
 }
 
 export function isChunkName(name: string): boolean {

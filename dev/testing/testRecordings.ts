@@ -4,6 +4,7 @@ import { describeHostFile } from '@dev/host/ScriptedUser'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { encodeWav, generateSyllables } from '@dev/fakes/generatedAudio'
 import { importFile } from '@/features/import/importFile'
+import { deleteRecordings, purgeRecordings } from '@/features/recordings/recentlyDeleted'
 import { createId } from '@/utils/createId'
 
 interface TestRecordingOptions {
@@ -38,4 +39,10 @@ export async function addTestRecording(
   const recordingId = await importTestRecording(app, options)
   await app.jobQueue.waitUntilIdle()
   return recordingId
+}
+
+/** Deletes the recording, and then erases it from Recently Deleted. */
+export async function purgeRecording(app: HeadlessApp, recordingId: string): Promise<void> {
+  await deleteRecordings(app, [recordingId])
+  await purgeRecordings(app, [recordingId])
 }

@@ -10,7 +10,7 @@ import { addProgressListener, scaleProgress, type TaskOptions } from '@/services
 import { stageLibrary } from './stageLibrary'
 
 export interface ExportedArchive {
-  /** A temporary file, which lasts until the next export or launch. */
+  /** A temporary file, which lasts until the next export, launch or clearing of the cache. */
   path: string
   /** Items that a restore will lack. The audio of such a recording is included if it exists. */
   damagedCount: number

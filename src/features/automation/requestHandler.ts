@@ -49,9 +49,9 @@ export function startRequestHandler(context: RequestContext): Unsubscribe {
 
     const ageMs = runtime.clock.getTimeMs() - request.createdAtMs
     const requestContext = deferredIds.has(request.id) ? deferredContext : context
-    const answer = (): Promise<void> =>
+    const runRequest = (): Promise<void> =>
       answerRequest(request.id, () => handleRequest(requestContext, request, ageMs))
-    void (isSerial(request) ? enqueueTask(answer) : answer())
+    void (isSerial(request) ? enqueueTask(runRequest) : runRequest())
   }
 
   function parseOrRefuse(queuedRequest: QueuedRequest): SystemRequest[] {

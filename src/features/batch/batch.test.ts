@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { createTestApp, relaunchTestApp } from '@dev/testing/createTestApp'
-import { grantPro } from '@dev/testing/grantPro'
+import { grantPro, refundPro } from '@dev/testing/grantPro'
 import { addTestProfile } from '@dev/testing/testProfiles'
 import { addTestRecording } from '@dev/testing/testRecordings'
 import { ProRequiredError } from '@/features/billing/entitlement'
 import { requestRender } from '@/features/enhancement/renderRequests'
 import { assignProfile } from '@/features/profiles/assignProfile'
+import { deleteProfile } from '@/features/profiles/deleteProfile'
 import { NATURAL_PROFILE_ID } from '@/features/profiles/profile'
 import { deleteRecordings } from '@/features/recordings/recentlyDeleted'
 import { readRecording } from '@/features/recordings/recording'
@@ -41,6 +42,28 @@ describe('a batch', () => {
     const app = await createTestApp()
 
     await expect(startBatch(app, ['id'], NATURAL_PROFILE_ID)).rejects.toThrow(ProRequiredError)
+  })
+
+  it('finishes when Pro is refunded midway', async () => {
+    const { app, recordingIds, warmId } = await createLibrary()
+    app.controls.setState({ audioProcessor: 'stalled' })
+    await startBatch(app, recordingIds, warmId)
+
+    await refundPro(app)
+    app.controls.setState({ audioProcessor: 'real' })
+
+    expect(await describeItems(app)).toEqual(['done Warm', 'done Warm'])
+  })
+
+  it('finishes with the default when its profile is deleted midway', async () => {
+    const { app, recordingIds, warmId } = await createLibrary()
+    app.controls.setState({ audioProcessor: 'stalled' })
+    await startBatch(app, recordingIds, warmId)
+
+    await deleteProfile(app, warmId)
+    app.controls.setState({ audioProcessor: 'real' })
+
+    expect(await describeItems(app)).toEqual(['done Natural', 'done Natural'])
   })
 
   it('resumes after a restart', async () => {

@@ -62,11 +62,11 @@ export function createSharedTasks(): RunSharedTask {
 
     return new Promise<Lease<Value>>((resolve, reject) => {
       // The last caller waits for the aborted run, so that its partial file is gone on rejection.
-      const cancel = (): void =>
+      const handleAbort = (): void =>
         void leaveTask().then(() => reject(new ServiceError('cancelled', 'The task was cancelled')))
-      options.signal?.addEventListener('abort', cancel)
+      options.signal?.addEventListener('abort', handleAbort)
       // The listener is removed in the tick that settles, so that no abort falls between the two.
-      const removeListener = (): void => options.signal?.removeEventListener('abort', cancel)
+      const removeListener = (): void => options.signal?.removeEventListener('abort', handleAbort)
       sharedTask.result.then(
         (lease) => {
           removeListener()

@@ -37,12 +37,12 @@ async function importTake(samples: Float32Array, edits: EditOperation[] = []) {
 }
 
 /** The analysis windows blur each edge of a silence by up to 20 ms. */
-const near = (timeMs: number) => expect.closeTo(timeMs, -2)
+const matchNearbyTime = (timeMs: number) => expect.closeTo(timeMs, -2)
 
 const EXPECTED_EDITS = [
-  { type: 'trimStart', startMs: 0, endMs: near(2900) },
-  { type: 'pauseShorten', startMs: near(4300), endMs: near(7700) },
-  { type: 'trimEnd', startMs: near(9100), endMs: 11_000 },
+  { type: 'trimStart', startMs: 0, endMs: matchNearbyTime(2900) },
+  { type: 'pauseShorten', startMs: matchNearbyTime(4300), endMs: matchNearbyTime(7700) },
+  { type: 'trimEnd', startMs: matchNearbyTime(9100), endMs: 11_000 },
 ]
 
 describe('applySmartTrim', () => {
@@ -79,7 +79,7 @@ describe('applySmartTrim', () => {
     await runSmartTrim()
 
     // Two tones, the pause, and a wide margin at each end.
-    expect((await readTake()).editedDurationMs).toEqual(near(2000 + 600 + 560))
+    expect((await readTake()).editedDurationMs).toEqual(matchNearbyTime(2000 + 600 + 560))
   })
 
   it('leaves under 150 ms before the speech of a take at −27 LUFS', async () => {
@@ -95,7 +95,7 @@ describe('applySmartTrim', () => {
 
     await runSmartTrim()
 
-    expect((await readTake()).editedDurationMs).toEqual(near(2600))
+    expect((await readTake()).editedDurationMs).toEqual(matchNearbyTime(2600))
   })
 
   it.each([

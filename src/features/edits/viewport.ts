@@ -16,7 +16,7 @@ export interface ViewportBounds {
 export const EDGE_MARGIN = 24
 const MIN_MS_PER_POINT = 1
 
-export function getZoomLimits({ width, durationMs }: ViewportBounds): [number, number] {
+function getZoomLimits({ width, durationMs }: ViewportBounds): [number, number] {
   'worklet'
   const fittingMsPerPoint = durationMs / Math.max(width - 2 * EDGE_MARGIN, 1)
   return [Math.min(MIN_MS_PER_POINT, fittingMsPerPoint), fittingMsPerPoint]

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { findWordSpan, getWordCutRange, toggleWords } from './wordSelection'
 
-const span = (firstIndex: number, lastIndex = firstIndex) => ({ firstIndex, lastIndex })
+const buildSpan = (firstIndex: number, lastIndex = firstIndex) => ({ firstIndex, lastIndex })
 
 describe('getWordCutRange', () => {
   it('keeps the pause that ends a sentence when its last word is cut', () => {
@@ -12,7 +12,7 @@ describe('getWordCutRange', () => {
       { startMs: 1700, endMs: 2000 },
     ]
 
-    expect(getWordCutRange(words, span(1))).toEqual({ startMs: 340, endMs: 740 })
+    expect(getWordCutRange(words, buildSpan(1))).toEqual({ startMs: 340, endMs: 740 })
   })
 
   it('covers exactly the selected words, and no audio of their neighbours', () => {
@@ -27,7 +27,7 @@ describe('getWordCutRange', () => {
           return { startMs: endMs - lengthMs, endMs }
         })
         const indexes = [first % words.length, second % words.length]
-        const selectedSpan = span(Math.min(...indexes), Math.max(...indexes))
+        const selectedSpan = buildSpan(Math.min(...indexes), Math.max(...indexes))
 
         const range = getWordCutRange(words, selectedSpan)
 
@@ -43,13 +43,13 @@ describe('getWordCutRange', () => {
 
 describe('toggleWords', () => {
   it.each([
-    ['selects the first tapped word', null, span(3), span(3)],
-    ['extends forward', span(3), span(7), span(3, 7)],
-    ['extends backward', span(3, 7), span(1), span(1, 7)],
-    ['drops the first word', span(3, 7), span(3), span(4, 7)],
-    ['drops the last word', span(3, 7), span(7), span(3, 6)],
-    ['ends at an inner word', span(3, 7), span(5), span(3, 5)],
-    ['clears a line that is tapped again', span(3, 7), span(3, 7), null],
+    ['selects the first tapped word', null, buildSpan(3), buildSpan(3)],
+    ['extends forward', buildSpan(3), buildSpan(7), buildSpan(3, 7)],
+    ['extends backward', buildSpan(3, 7), buildSpan(1), buildSpan(1, 7)],
+    ['drops the first word', buildSpan(3, 7), buildSpan(3), buildSpan(4, 7)],
+    ['drops the last word', buildSpan(3, 7), buildSpan(7), buildSpan(3, 6)],
+    ['ends at an inner word', buildSpan(3, 7), buildSpan(5), buildSpan(3, 5)],
+    ['clears a line that is tapped again', buildSpan(3, 7), buildSpan(3, 7), null],
   ])('%s', (_, currentSpan, tappedSpan, expectedSpan) => {
     expect(toggleWords(currentSpan, tappedSpan)).toEqual(expectedSpan)
   })

@@ -5,16 +5,12 @@ import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { saveTestCut } from '@dev/samples/sampleRecording'
 import { createTestApp, relaunchTestApp } from '@dev/testing/createTestApp'
 import { hashOriginal, listCacheFiles } from '@dev/testing/storedFiles'
-import { addTestRecording, importTestRecording } from '@dev/testing/testRecordings'
+import { addTestRecording, importTestRecording, purgeRecording } from '@dev/testing/testRecordings'
 import { clearCache } from '@/features/cache/cacheSpace'
 import { runWithLease } from '@/features/files/lease'
 import { NATURAL_PROFILE_ID, readProfile } from '@/features/profiles/profile'
 import { saveProfile } from '@/features/profiles/updateProfile'
-import {
-  deleteRecordings,
-  purgeRecordings,
-  restoreRecordings,
-} from '@/features/recordings/recentlyDeleted'
+import { deleteRecordings, restoreRecordings } from '@/features/recordings/recentlyDeleted'
 import { readRecording } from '@/features/recordings/recording'
 import { renameRecording } from '@/features/recordings/updateRecording'
 import { acquireEnhancedAudio } from './enhancedAudio'
@@ -118,8 +114,7 @@ describe('a render', () => {
   it('stops when its recording is purged, and leaves no file', async () => {
     const { app, recordingId } = await startStalledRender()
 
-    await deleteRecordings(app, [recordingId])
-    await purgeRecordings(app, [recordingId])
+    await purgeRecording(app, recordingId)
     await app.jobQueue.waitUntilIdle()
     await app.fileCollector.deleteObsoleteFiles()
 

@@ -4,10 +4,9 @@ import { buildTestSegment, saveTestCut } from '@dev/samples/sampleRecording'
 import { createTestApp } from '@dev/testing/createTestApp'
 import { grantPro, refundPro } from '@dev/testing/grantPro'
 import { listCacheFiles } from '@dev/testing/storedFiles'
-import { addTestRecording } from '@dev/testing/testRecordings'
+import { addTestRecording, purgeRecording } from '@dev/testing/testRecordings'
 import { deleteAllData } from '@/features/data-deletion/deleteAllData'
 import { describeError } from '@/features/errors/userFacingError'
-import { deleteRecordings, purgeRecordings } from '@/features/recordings/recentlyDeleted'
 import { exportRecording } from './exportRecording'
 
 /** Exports a 2 s recording as WAV and SRT, and holds the audio until `finishExport` is called. */
@@ -46,8 +45,7 @@ describe('a running export', () => {
   it('finishes when its recording is purged', async () => {
     const { app, recordingId, finishExport } = await startStalledExport()
 
-    await deleteRecordings(app, [recordingId])
-    await purgeRecordings(app, [recordingId])
+    await purgeRecording(app, recordingId)
 
     expect((await finishExport()).measurement?.durationMs).toBe(2000)
   })

@@ -9,7 +9,7 @@ import {
 import { countCharacters } from '@/utils/text'
 
 export const MAX_LINE_LENGTH = 42
-export const MAX_LINE_COUNT = 2
+const MAX_LINE_COUNT = 2
 
 /** A cue ends before a longer pause, so that it does not show words that are not yet spoken. */
 const MAX_PAUSE_MS = 1500

@@ -49,7 +49,7 @@ export interface ExportedFile extends SharedFile {
 }
 
 export interface ExportResult {
-  /** The audio file comes first. The files last until the next launch. */
+  /** The audio file comes first. The files last until the next launch or clearing of the cache. */
   files: ExportedFile[]
   /** Null without an audio file, and for an original that this device cannot decode. */
   measurement: LoudnessMeasurement | null

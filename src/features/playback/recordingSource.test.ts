@@ -2,12 +2,11 @@ import { describe, expect, it } from 'vitest'
 import { saveTestCut } from '@dev/samples/sampleRecording'
 import { createTestApp } from '@dev/testing/createTestApp'
 import { listCacheFiles, listOriginalFiles } from '@dev/testing/storedFiles'
-import { addTestRecording } from '@dev/testing/testRecordings'
+import { addTestRecording, purgeRecording } from '@dev/testing/testRecordings'
 import { clearCache } from '@/features/cache/cacheSpace'
 import { acquireEnhancedAudio } from '@/features/enhancement/enhancedAudio'
 import { acquireSourcePcm } from '@/features/enhancement/sourceAudio'
 import { combineLeases } from '@/features/files/lease'
-import { deleteRecordings, purgeRecordings } from '@/features/recordings/recentlyDeleted'
 import { listTracks } from './playerSource'
 import { createRecordingSource } from './recordingSource'
 
@@ -29,19 +28,15 @@ async function openRecording() {
     const range = { startFrame: 95_000, endFrame: 96_000 }
     return Promise.all(listTracks(source).map((track) => track.readSamples(range)))
   }
-  async function purgeRecording() {
-    await deleteRecordings(app, [recordingId])
-    await purgeRecordings(app, [recordingId])
-  }
-  return { app, recordingId, release, readLastBlocks, purgeRecording }
+  return { app, recordingId, release, readLastBlocks }
 }
 
 describe('a playing recording', () => {
   it('keeps its audio when it is purged', async () => {
-    const { readLastBlocks, purgeRecording } = await openRecording()
+    const { app, recordingId, readLastBlocks } = await openRecording()
     const expectedBlocks = await readLastBlocks()
 
-    await purgeRecording()
+    await purgeRecording(app, recordingId)
 
     expect(await readLastBlocks()).toEqual(expectedBlocks)
   })
@@ -65,8 +60,8 @@ describe('a playing recording', () => {
   })
 
   it('leaves no file once it is purged and closed', async () => {
-    const { app, release, purgeRecording } = await openRecording()
-    await purgeRecording()
+    const { app, recordingId, release } = await openRecording()
+    await purgeRecording(app, recordingId)
 
     release()
 

@@ -8,9 +8,11 @@ import { addSampleRecording, saveTestCut } from '@dev/samples/sampleRecording'
 import sampleSegments from '@dev/samples/speechTranscript.json'
 import { createTestApp } from '@dev/testing/createTestApp'
 import { grantPro, refundPro } from '@dev/testing/grantPro'
-import { hashOriginal, readOriginalPath } from '@dev/testing/storedFiles'
+import { hashOriginal, listOriginalFiles, readOriginalPath } from '@dev/testing/storedFiles'
+import { purgeRecording } from '@dev/testing/testRecordings'
 import { queryNumber } from '@/database/rows'
 import { ProRequiredError } from '@/features/billing/entitlement'
+import { deleteAllData } from '@/features/data-deletion/deleteAllData'
 import { SYNTHESIZED_COMMENT } from '@/features/export/audioTags'
 import { OUTPUT_PROFILES } from '@/features/export/outputProfiles'
 import { writeEnhancedFile } from '@/features/export/writeEnhancedFile'
@@ -48,7 +50,7 @@ function probeComment(path: string) {
 
 async function expectNothingLeft(app: HeadlessApp) {
   expect(await queryNumber(app.database, 'SELECT count(*) FROM recordings')).toBe(1)
-  expect(readdirSync(join(app.fileSystem.dataDirectory, 'originals'))).toHaveLength(1)
+  expect(listOriginalFiles(app)).toHaveLength(1)
   expect(readdirSync(join(app.fileSystem.cacheDirectory, 'temporary'))).toEqual([])
 }
 
@@ -121,6 +123,38 @@ it('starts again when the system purges the cache midway', async () => {
   }
 
   expect(await readSource({}, { onProgress })).toMatchObject({ sentenceCount: 12 })
+})
+
+describe('a change midway', () => {
+  async function startStalledReading() {
+    const { app, sourceId, readSource } = await createSource()
+    app.controls.setState({ synthesizer: 'stalled' })
+    const pendingResult = readSource()
+    await expect.poll(() => app.fakes.synthesizer.requests).toHaveLength(1)
+
+    function finishReading() {
+      app.controls.setState({ synthesizer: 'ready' })
+      return pendingResult
+    }
+    return { app, sourceId, finishReading }
+  }
+
+  it('finishes when the source is purged', async () => {
+    const { app, sourceId, finishReading } = await startStalledReading()
+
+    await purgeRecording(app, sourceId)
+
+    expect(await finishReading()).toMatchObject({ sentenceCount: 12 })
+  })
+
+  it('adds no recording after Delete all data', async () => {
+    const { app, finishReading } = await startStalledReading()
+
+    await deleteAllData(app)
+
+    await expect(finishReading()).rejects.toThrow('is unknown')
+    expect(listOriginalFiles(app)).toEqual([])
+  })
 })
 
 describe('timing', () => {

@@ -14,7 +14,7 @@ import {
   type TestPhone,
 } from '@dev/testing/syncedPhones'
 import { addEveryKindOfItem, storeCut } from '@dev/testing/testLibrary'
-import { addTestRecording } from '@dev/testing/testRecordings'
+import { addTestRecording, purgeRecording } from '@dev/testing/testRecordings'
 import { deleteCollection } from '@/features/organization/collections'
 import { createDefaultSettings } from '@/features/presets/soundSettings'
 import { deleteProfile } from '@/features/profiles/deleteProfile'
@@ -136,8 +136,7 @@ describe('deletion', () => {
   it('carries a purge to the other phone, and deletes the audio in the cloud', async () => {
     const { first, second, id } = await createPhonesWithRecording()
 
-    await deleteRecordings(first, [id])
-    await purgeRecordings(first, [id])
+    await purgeRecording(first, id)
     await syncPhones([first, second])
 
     expect(await findRecording(second.database, id)).toBeNull()
@@ -162,8 +161,7 @@ describe('deletion', () => {
     const second = await joinNewPhone(first)
     const { folderId } = await readRecording(first.database, id)
 
-    await deleteRecordings(first, [id])
-    await purgeRecordings(first, [id])
+    await purgeRecording(first, id)
     await deleteCollection(second.database, folderId!)
     await syncPhones([first, second])
 

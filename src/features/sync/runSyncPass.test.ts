@@ -10,13 +10,12 @@ import {
   isChunkName,
   joinNewPhone,
   listCloudNames,
-  purgeRecording,
   readSyncState,
   syncPhones,
   type TestPhone,
 } from '@dev/testing/syncedPhones'
 import { addEveryKindOfItem } from '@dev/testing/testLibrary'
-import { addTestRecording } from '@dev/testing/testRecordings'
+import { addTestRecording, purgeRecording } from '@dev/testing/testRecordings'
 import { ensureRenderQueued } from '@/features/enhancement/renderRequests'
 import { findRecording, readRecording } from '@/features/recordings/recording'
 import { renameRecording } from '@/features/recordings/updateRecording'

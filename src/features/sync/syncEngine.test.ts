@@ -5,10 +5,10 @@ import {
   createTestPhone,
   isChunkName,
   listCloudNames,
-  purgeRecording,
   readSyncState,
   turnSyncOn,
 } from '@dev/testing/syncedPhones'
+import { purgeRecording } from '@dev/testing/testRecordings'
 import { setSyncEnabled } from './syncActions'
 
 describe('sync states', () => {

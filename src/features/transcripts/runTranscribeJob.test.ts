@@ -8,7 +8,8 @@ import {
 } from '@dev/samples/sampleRecording'
 import sampleSegments from '@dev/samples/speechTranscript.json'
 import { createTestApp, relaunchTestApp } from '@dev/testing/createTestApp'
-import { addTestRecording, importTestRecording } from '@dev/testing/testRecordings'
+import { listCacheFiles, listOriginalFiles } from '@dev/testing/storedFiles'
+import { addTestRecording, importTestRecording, purgeRecording } from '@dev/testing/testRecordings'
 import { readRecording } from '@/features/recordings/recording'
 import { correctSegment } from './correctSegment'
 import {
@@ -231,6 +232,17 @@ it('resumes after a relaunch without recognising the finished chunks again', asy
 
   expect(relaunchedApp.fakes.transcriber.requests[0]?.offsetMs).toBeGreaterThan(20_000)
   expect(await listSegments(relaunchedApp.database, recordingId)).toEqual(sampleSegments)
+})
+
+it('stops when its recording is purged, and leaves no file', async () => {
+  const app = await createTestApp({ controls: { transcriber: 'stalled' } })
+  const recordingId = await importTestRecording(app)
+  await expect.poll(() => app.fakes.transcriber.requests).toHaveLength(1)
+
+  await purgeRecording(app, recordingId)
+  await app.jobQueue.waitUntilIdle()
+
+  await expect.poll(() => [...listOriginalFiles(app), ...listCacheFiles(app)]).toEqual([])
 })
 
 it('finishes when the system purges the cache while it runs', async () => {

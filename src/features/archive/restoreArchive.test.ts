@@ -1,41 +1,27 @@
 import { createHash } from 'node:crypto'
-import { readdirSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs'
+import { readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { overrideMethods } from '@dev/fakes/overrideMethods'
 import { describeHostFile } from '@dev/host/ScriptedUser'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
-import { addStoredRecording, describeLibrary } from '@dev/host/storedLibrary'
+import { describeLibrary } from '@dev/host/storedLibrary'
 import { createTestApp, createTestDirectory } from '@dev/testing/createTestApp'
 import { jsonMutationArbitrary } from '@dev/testing/jsonMutations'
 import { listCacheFiles } from '@dev/testing/storedFiles'
-import { addEveryKindOfItem } from '@dev/testing/testLibrary'
+import { exportTestLibrary, extractTestArchive } from '@dev/testing/testArchives'
+import { purgeRecording } from '@dev/testing/testRecordings'
 import { UserFacingError } from '@/features/errors/userFacingError'
-import { deleteRecordings, purgeRecordings } from '@/features/recordings/recentlyDeleted'
 import { findRecording, readRecording } from '@/features/recordings/recording'
 import { renameRecording } from '@/features/recordings/updateRecording'
-import { ServiceError } from '@/services/serviceError'
-import { exportArchive } from './exportArchive'
 import { restoreArchive } from './restoreArchive'
 
 const restoreFile = (app: HeadlessApp, path: string) => restoreArchive(app, describeHostFile(path))
 
-async function exportLibrary() {
-  const source = await createTestApp()
-  const id = await addEveryKindOfItem(source)
-  return { source, id, path: (await exportArchive(source)).path }
-}
-
-async function unpack(app: HeadlessApp, path: string) {
-  const directory = createTestDirectory()
-  await app.zipArchiver.extractArchive(path, directory)
-  return directory
-}
-
 /** Returns the path of a copy of the archive in which `change` has altered the files. */
 async function alterArchive(app: HeadlessApp, path: string, change: (directory: string) => void) {
-  const directory = await unpack(app, path)
+  const directory = await extractTestArchive(app, path)
   change(directory)
   const alteredPath = join(createTestDirectory(), 'altered.zip')
   await app.zipArchiver.createArchive(directory, alteredPath)
@@ -55,106 +41,9 @@ function changeItem(directory: string, id: string, change: (text: string) => str
   changeText(join(directory, 'manifest.json'), (text) => text.replace(previousChecksum, hashItem()))
 }
 
-describe('exportArchive', () => {
-  it('holds originals and readable transcripts under their titles', async () => {
-    const { source, path } = await exportLibrary()
-
-    const directory = await unpack(source, path)
-
-    expect(readdirSync(join(directory, 'Recordings')).sort()).toEqual([
-      'False start.m4a',
-      'Sourdough “take” 3 🍞.m4a',
-    ])
-    expect(
-      readFileSync(join(directory, 'Transcripts', 'Sourdough “take” 3 🍞.txt'), 'utf8')
-    ).toContain('Fold the dough gently\n')
-  })
-
-  it('gives clashing and unsafe titles distinct names inside the archive', async () => {
-    const app = await createTestApp()
-    for (const title of ['Take', 'TAKE', 'Take (2)', '../Q/A: 1?'])
-      await addStoredRecording(app, { title })
-
-    const directory = await unpack(app, (await exportArchive(app)).path)
-
-    const names = readdirSync(join(directory, 'Recordings')).map((name) => name.toLowerCase())
-    expect(names.sort()).toEqual(['q-a 1.m4a', 'take (2) (2).m4a', 'take (2).m4a', 'take.m4a'])
-  })
-
-  it('includes the audio of a corrupt row, and reports the row', async () => {
-    const app = await createTestApp()
-    await addStoredRecording(app, { title: 'Corrupt' })
-    await app.database.executeBatch([{ sql: "UPDATE recordings SET edits = '{'" }])
-
-    const { path, damagedCount } = await exportArchive(app)
-
-    expect(damagedCount).toBe(1)
-    expect(readdirSync(join(await unpack(app, path), 'Recordings'))).toEqual(['Corrupt.m4a'])
-  })
-
-  it('leaves no file when the disk fills while the ZIP is written', async () => {
-    const app = await createTestApp({
-      overrideServices: ({ zipArchiver }) => ({
-        zipArchiver: overrideMethods(zipArchiver, {
-          async createArchive(_directory, archivePath) {
-            writeFileSync(archivePath, 'partial')
-            throw new ServiceError('disk-full', 'Injected')
-          },
-        }),
-      }),
-    })
-    await addStoredRecording(app)
-
-    await expect(exportArchive(app)).rejects.toMatchObject({ code: 'disk-full' })
-    expect(listCacheFiles(app)).toEqual([])
-  })
-
-  it('starts again when the system purges a staged original', async () => {
-    let isPurged = false
-    const app = await createTestApp({
-      overrideServices: ({ zipArchiver }) => ({
-        zipArchiver: overrideMethods(zipArchiver, {
-          createArchive(directory, archivePath) {
-            if (!isPurged) rmSync(join(directory, 'Recordings', 'Take.m4a'))
-            isPurged = true
-            return zipArchiver.createArchive(directory, archivePath)
-          },
-        }),
-      }),
-    })
-    await addStoredRecording(app, { title: 'Take' })
-
-    const directory = await unpack(app, (await exportArchive(app)).path)
-
-    expect(readdirSync(join(directory, 'Recordings'))).toEqual(['Take.m4a'])
-  })
-
-  it('replaces the previous archive', async () => {
-    const { source } = await exportLibrary()
-
-    await exportArchive(source)
-
-    expect(listCacheFiles(source)).toHaveLength(1)
-  })
-
-  it('leaves no file when it is cancelled', async () => {
-    const app = await createTestApp()
-    await addStoredRecording(app)
-    const controller = new AbortController()
-
-    const result = exportArchive(app, {
-      signal: controller.signal,
-      onProgress: () => controller.abort(),
-    })
-
-    await expect(result).rejects.toMatchObject({ code: 'cancelled' })
-    expect(listCacheFiles(app)).toEqual([])
-  })
-})
-
 describe('restoreArchive', () => {
   it('restores the whole library on a new phone, with equal checksums', async () => {
-    const { source, path } = await exportLibrary()
+    const { source, path } = await exportTestLibrary()
     const app = await createTestApp()
 
     const outcome = await restoreFile(app, path)
@@ -164,7 +53,7 @@ describe('restoreArchive', () => {
   })
 
   it('adds no duplicates the second time', async () => {
-    const { source, path } = await exportLibrary()
+    const { source, path } = await exportTestLibrary()
     const app = await createTestApp()
     await restoreFile(app, path)
 
@@ -173,7 +62,7 @@ describe('restoreArchive', () => {
   })
 
   it('keeps a change that is newer than the archive', async () => {
-    const { source, id, path } = await exportLibrary()
+    const { source, id, path } = await exportTestLibrary()
     await renameRecording(source.database, id, 'Newer')
 
     await restoreFile(source, path)
@@ -182,9 +71,8 @@ describe('restoreArchive', () => {
   })
 
   it('brings back a recording that was purged since', async () => {
-    const { source, id, path } = await exportLibrary()
-    await deleteRecordings(source, [id])
-    await purgeRecordings(source, [id])
+    const { source, id, path } = await exportTestLibrary()
+    await purgeRecording(source, id)
 
     await restoreFile(source, path)
 
@@ -192,7 +80,7 @@ describe('restoreArchive', () => {
   })
 
   it('takes no path from an item', async () => {
-    const { source, id, path } = await exportLibrary()
+    const { source, id, path } = await exportTestLibrary()
     const app = await createTestApp()
     const alteredPath = await alterArchive(source, path, (directory) =>
       changeItem(directory, id, (text) => text.replace('"m4a"', '"/../../escaped"'))
@@ -239,20 +127,20 @@ describe('a refused archive', () => {
         ),
     ],
   ])('changes nothing when it has %s', async (_description, message, change) => {
-    const { source, path } = await exportLibrary()
+    const { source, path } = await exportTestLibrary()
 
     await expectRefusal(await alterArchive(source, path, change), message)
   })
 
   it('changes nothing when the file is cut short', async () => {
-    const { path } = await exportLibrary()
+    const { path } = await exportTestLibrary()
     truncateSync(path, statSync(path).size >> 1)
 
     await expectRefusal(path, /isn’t a Tonewell archive/)
   })
 
   it('unpacks nothing when an entry leaves its directory', async () => {
-    const { path } = await exportLibrary()
+    const { path } = await exportTestLibrary()
     const content = readFileSync(path, 'latin1').replaceAll('Transcripts/', '../../../xx/')
     writeFileSync(path, content, 'latin1')
 
@@ -265,7 +153,7 @@ describe('a refused archive', () => {
   ])(
     'applies the limit when the content is %s the free space',
     async (_description, slackBytes, recordingCount) => {
-      const { source, path } = await exportLibrary()
+      const { source, path } = await exportTestLibrary()
       const entries = await source.zipArchiver.listEntries(path)
       const requiredBytes = entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 50_000_000)
       const app = await createTestApp({
@@ -298,7 +186,7 @@ describe('fuzzing', () => {
   }
 
   it('restores or refuses any mutation of the manifest', async () => {
-    const { source, path } = await exportLibrary()
+    const { source, path } = await exportTestLibrary()
     const app = await createTestApp()
 
     const property = fc.asyncProperty(jsonMutationArbitrary, async (mutate) => {
@@ -310,7 +198,7 @@ describe('fuzzing', () => {
   })
 
   it('restores or refuses any mutation of a recording', async () => {
-    const { source, id, path } = await exportLibrary()
+    const { source, id, path } = await exportTestLibrary()
     const app = await createTestApp()
 
     const property = fc.asyncProperty(jsonMutationArbitrary, async (mutate) => {
