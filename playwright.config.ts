@@ -6,6 +6,25 @@ import { DEFAULT_VIEWPORT } from './e2e/support/screenshots'
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome']
 
+const DISABLED_FEATURES = [
+  // Each test opens a window, whose address bar would start a renderer of its own.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // `--disable-features` replaces Playwright's list, so this repeats its part that matters here.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SkipListAccountsWithoutGaiaCookies',
+  'Translate',
+]
+
 function findChromium(): string {
   const script = CHROMIUM_COMMANDS.map((command) => `command -v ${command}`).join(' || ')
   const path = execSync(`${script} || true`, { encoding: 'utf8' }).trim()
@@ -35,6 +54,7 @@ export default defineConfig<ScreenshotOptions>({
       executablePath: findChromium(),
       args: [
         '--disable-background-networking',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
         '--autoplay-policy=no-user-gesture-required',
         // Skia draws through WebGL, which a machine without a GPU renders in software.
         '--enable-unsafe-swiftshader',

@@ -5,6 +5,7 @@ import { addTestRecording } from '@dev/testing/testRecordings'
 import { createDefaultSettings } from '@/features/presets/soundSettings'
 import { formatProfileFile } from '@/features/profiles/profileFile'
 import { openAutomationHelp, sendSystemRequest } from './steps/automation'
+import { getButton } from './steps/controls'
 import { disableRealTimeInput, pushSpeech, stopRecording, waitForRecording } from './steps/recorder'
 import type { AppDriver } from './support/AppDriver'
 import { expect, test } from './support/fixtures'
@@ -54,7 +55,7 @@ test('shared audio appears in the Library, from any screen', async ({ app, page 
 
   await shareFile(app, 'Voice note.wav', encodeWav(generateSyllables(2000)))
 
-  await expect(page.getByRole('button', { name: /^Voice note/ })).toBeVisible()
+  await expect(getButton(page, /^Voice note/)).toBeVisible()
 })
 
 test('an opened profile file appears in Voice Profiles', async ({ app, page }) => {
@@ -98,10 +99,21 @@ test('an id copied from the help screen selects the recording to enhance', async
   await app.launch()
   await openAutomationHelp(app, page)
 
-  await page.getByRole('button', { name: 'Older take', exact: true }).click()
+  await getButton(page, 'Older take').click()
   const [recordingId] = await app.getCopiedTexts()
   await sendSystemRequest(page, { type: 'enhance', recordingId })
 
   await expect(page.getByRole('slider', { name: 'Playback position' })).toBeVisible()
   await expect(page.getByText('Older take').filter({ visible: true })).toBeVisible()
+})
+
+test('quick record is not covered by a sheet that was open', async ({ app, page }) => {
+  await app.launch({ controls: { microphonePermission: 'granted' }, link: 'tonewell://settings' })
+  await getButton(page, /^Quality/).click()
+  await expect(page.getByRole('dialog')).toBeVisible()
+
+  await sendSystemRequest(page, { type: 'record' })
+
+  await waitForRecording(app)
+  await expect(page.getByRole('dialog')).toBeHidden()
 })

@@ -3,9 +3,9 @@ import { join } from 'node:path'
 import type { Page } from '@playwright/test'
 import { SAMPLE_TITLE } from '@dev/samples/sampleRecording'
 import { listFilesRecursively } from '@dev/testing/storedFiles'
+import { chooseMenuItem, getButton, goBack } from './steps/controls'
 import {
   cutRange,
-  getButton,
   getWaveformPoint,
   getWord,
   movePlayhead,
@@ -41,12 +41,12 @@ function expectSliderNear(page: Page, name: string, expectedMs: number) {
   return expect.poll(() => readSliderMs(page, name)).toBeCloseTo(expectedMs, -3)
 }
 
-async function dragWaveform(page: Page, fromMs: number, toMs: number, { holdMs = 0 } = {}) {
+async function dragWaveform(page: Page, fromMs: number, toMs: number, { holds = false } = {}) {
   const from = await getWaveformPoint(page, fromMs)
   const to = await getWaveformPoint(page, toMs)
   await page.mouse.move(from.x, from.y)
   await page.mouse.down()
-  await page.waitForTimeout(holdMs)
+  if (holds) await expect(page.getByRole('slider', { name: 'Selection start' })).toBeVisible()
   await page.mouse.move(to.x, to.y, { steps: 6 })
   await page.mouse.up()
 }
@@ -81,7 +81,7 @@ test('holding the waveform starts a selection', async ({ app, page }) => {
   await editSample(app)
   await showWholeRecording(page)
 
-  await dragWaveform(page, 15_000, 30_000, { holdMs: 800 })
+  await dragWaveform(page, 15_000, 30_000, { holds: true })
 
   await expectSliderNear(page, 'Selection start', 15_000)
   expect(await readSliderMs(page, 'Selection end')).toBeGreaterThan(30_000)
@@ -124,8 +124,7 @@ test('pinching zooms in', async ({ app, page }) => {
 
 test('cutting everything is refused', async ({ app, page }) => {
   await editSample(app)
-  await getButton(page, 'More actions').click()
-  await page.getByRole('menuitem', { name: 'Select all' }).click()
+  await chooseMenuItem(page, 'More actions', 'Select all')
   await expect(getButton(page, 'Clear selection')).toBeVisible()
 
   await getButton(page, 'Cut').click()
@@ -252,7 +251,7 @@ test('the transcript follows playback', async ({ app, page }) => {
 
   await getButton(page, 'Play').click()
 
-  await expect(getWord(page, 'hands.')).toBeInViewport({ timeout: 20_000 })
+  await expect(getWord(page, 'hands.')).toBeInViewport()
 })
 
 test('editing continues after the cache is purged in the background', async ({ app, page }) => {
@@ -265,4 +264,15 @@ test('editing continues after the cache is purged in the background', async ({ a
 
   await expect.poll(() => listFilesRecursively(cacheDirectory).join()).toContain('.analysis')
   await runSmartTrim(page)
+})
+
+test('playback stops when a link opens another screen', async ({ app, page }) => {
+  await editSample(app)
+  await getButton(page, 'Play').click()
+
+  await app.openLink('tonewell://settings')
+  await goBack(page)
+
+  await expect(getButton(page, 'Play')).toBeVisible()
+  expect(await readSliderMs(page, 'Playhead')).toBeLessThan(20_000)
 })

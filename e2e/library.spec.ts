@@ -1,6 +1,7 @@
-import { encodeWav, generateSyllables } from '@dev/fakes/generatedAudio'
 import { insertRecordingRow } from '@dev/testing/insertRecordingRows'
+import { chooseMenuItem, getButton, goBack } from './steps/controls'
 import {
+  createWavFile,
   getRecordingRow,
   openLocationSheet,
   openOrganize,
@@ -11,11 +12,7 @@ import {
 } from './steps/library'
 import { expect, test } from './support/fixtures'
 
-const WAV_FILE = {
-  name: 'Sponsor read.wav',
-  mimeType: 'audio/wav',
-  buffer: Buffer.from(encodeWav(generateSyllables(2000))),
-}
+const WAV_FILE = createWavFile('Sponsor read')
 
 test('an import is enhanced although another file is refused', async ({ app, page }) => {
   await app.launch()
@@ -70,16 +67,15 @@ test.describe('with the sample library', () => {
     await page.getByRole('button', { name: 'Delete' }).click()
     await openRecentlyDeleted(page)
 
-    await page.getByRole('button', { name: 'Actions for Chapter one' }).click()
-    await page.getByRole('menuitem', { name: 'Restore' }).click()
-    await page.getByRole('button', { name: 'Back' }).click()
+    await chooseMenuItem(page, 'Actions for Chapter one', 'Restore')
+    await goBack(page)
 
     await expect(getRecordingRow(page, 'Chapter one')).toBeVisible()
   })
 
   test('a new tag on a selection becomes a filter', async ({ page }) => {
     await selectRecordings(page, ['Episode 42 intro', 'Chapter one'])
-    await page.getByRole('button', { name: 'Tag', exact: true }).click()
+    await getButton(page, 'Tag').click()
     await page.getByRole('button', { name: 'New tag' }).click()
     await page.getByRole('textbox', { name: 'Name' }).fill('Best')
     await page.getByRole('button', { name: 'Save' }).click()
@@ -102,12 +98,11 @@ test.describe('with the sample library', () => {
 
   test('deleting a project keeps its recordings', async ({ app, page }) => {
     await openOrganize(page)
-    await page.getByRole('button', { name: 'Actions for Season 2' }).click()
-    await page.getByRole('menuitem', { name: 'Delete' }).click()
+    await chooseMenuItem(page, 'Actions for Season 2', 'Delete')
     await app.answerAlert('Delete')
     await expect(page.getByRole('button', { name: 'Actions for Season 2' })).toBeHidden()
 
-    await page.getByRole('button', { name: 'Back' }).click()
+    await goBack(page)
 
     await expect(getRecordingRow(page, 'Episode 42 intro')).toBeVisible()
   })

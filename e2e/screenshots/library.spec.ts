@@ -1,5 +1,8 @@
-import { encodeWav, generateSyllables } from '@dev/fakes/generatedAudio'
+import { addSampleRecording, saveTestCut } from '@dev/samples/sampleRecording'
+import { insertRecordingRow } from '@dev/testing/insertRecordingRows'
+import { goBack, waitForText } from '../steps/controls'
 import {
+  createWavFile,
   getRecordingRow,
   openLocationSheet,
   openOrganize,
@@ -11,14 +14,6 @@ import {
 import { expect, test } from '../support/fixtures'
 
 const LONG_TITLE = 'A much longer title, as an imported interview from a field recorder often has'
-
-function createWavFile(title: string) {
-  return {
-    name: `${title}.wav`,
-    mimeType: 'audio/wav',
-    buffer: Buffer.from(encodeWav(generateSyllables(2000))),
-  }
-}
 
 test('empty library', async ({ app, page, captureScreen }) => {
   await app.launch()
@@ -73,7 +68,7 @@ test('selection and Recently Deleted', async ({ app, page, captureScreen }) => {
   await openRecentlyDeleted(page)
   await expect(page.getByText('Nothing deleted lately')).toBeVisible()
   await captureScreen('recently-deleted-empty')
-  await page.getByRole('button', { name: 'Back' }).click()
+  await goBack(page)
 
   await selectRecordings(page, ['Episode 42 intro', 'Interview with a baker'])
   await captureScreen('library-selection')
@@ -99,4 +94,20 @@ test('projects, folders and tags', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Save' }).click()
   await expect(page.getByRole('dialog').getByText('You already use this name.')).toBeVisible()
   await captureScreen('organize-new-tag')
+})
+
+test('a damaged row, and a search hit inside a cut', async ({ app, page, captureScreen }) => {
+  await app.prepareData(async (headlessApp) => {
+    const recordingId = await addSampleRecording(headlessApp, LONG_TITLE)
+    await saveTestCut(headlessApp, recordingId, { startMs: 7000, endMs: 12_000 })
+    await insertRecordingRow(headlessApp.database, { title: 'Sponsor read' })
+  })
+  await app.executeQuery("UPDATE recordings SET edits = '{' WHERE title = 'Sponsor read'")
+  await app.launch()
+  await waitForText(page, 'Damaged')
+  await captureScreen('library-damaged')
+
+  await searchFor(page, 'let it rest')
+  await waitForText(page, 'Removed')
+  await captureScreen('search-removed')
 })

@@ -1,6 +1,6 @@
+import { getButton, waitForText } from '../steps/controls'
 import { getRecordingRow, selectRecordings } from '../steps/library'
 import {
-  getButton,
   getBuyButton,
   getProfileCard,
   importProfileText,
@@ -97,6 +97,32 @@ test('profile editor on the free tier', async ({ app, page, captureScreen }) => 
   await getButton(page, 'Record sentence').click()
   await expect(getButton(page, 'Stop and listen')).toBeVisible()
   await captureScreen('profile-editor-recording')
+})
+
+test('profile editor at work', async ({ app, page, captureScreen }) => {
+  await app.launch({ seedsSampleLibrary: true, link: PROFILES_LINK, controls: PRO_CONTROLS })
+  await openProfileEditor(page, 'Warm')
+  await page.evaluate(() => {
+    window.preview!.services.audioProcessor.analyzeSource = () => new Promise(() => undefined)
+  })
+
+  await getButton(page, 'Use latest recording').click()
+  await waitForText(page, 'Getting your sample ready…')
+  await captureScreen('profile-editor-preparing')
+
+  await getButton(page, /^Match my voice/).click()
+  await getButton(page, /^Sourdough reel/).click()
+  await expect(page.getByRole('progressbar', { name: 'Listening to your voice…' })).toBeVisible()
+  await captureScreen('profile-editor-match-progress')
+})
+
+test('a restored purchase', async ({ app, page, captureScreen }) => {
+  await app.launch({ link: 'tonewell://pro' })
+  await expect(getBuyButton(page)).toBeVisible()
+  await page.evaluate(() => window.preview!.services.billing.rememberPurchase())
+  await getButton(page, 'Restore').click()
+  await waitForText(page, 'Pro is restored')
+  await captureScreen('paywall-restored')
 })
 
 test('paywall', async ({ app, page, captureScreen }) => {

@@ -1,3 +1,4 @@
+import { getButton } from '../steps/controls'
 import { pushSpeech, startRecording } from '../steps/recorder'
 import { expect, test } from '../support/fixtures'
 
@@ -13,7 +14,7 @@ test('a take', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('Good level')).toBeVisible()
   await captureScreen('recorder-recording')
 
-  await page.getByRole('button', { name: /^Microphone/ }).click()
+  await getButton(page, /^Microphone/).click()
   await expect(page.getByRole('radio', { name: 'Built-in microphone' })).toBeVisible()
   await captureScreen('recorder-inputs')
   await page.getByRole('radio', { name: 'Speech sample' }).click()
@@ -53,7 +54,7 @@ test('warnings during a take', async ({ app, page, captureScreen }) => {
 
 test('refusals and advice', async ({ app, page, captureScreen }) => {
   await app.launch({ controls: { microphonePermission: 'denied' } })
-  await page.getByRole('button', { name: 'Record', exact: true }).click()
+  await getButton(page, 'Record').click()
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible()
   await captureScreen('recorder-permission-denied')
 

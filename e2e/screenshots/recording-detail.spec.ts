@@ -1,12 +1,13 @@
 import { rmSync } from 'node:fs'
 import { join } from 'node:path'
+import { getButton } from '../steps/controls'
 import { getScrubber, waitForEnhanced } from '../steps/playback'
 import { recordTake } from '../steps/recorder'
 import { expect, test } from '../support/fixtures'
 
 test('a recording and its sheets', async ({ app, page, captureScreen }) => {
   await app.launch({ seedsSampleLibrary: true, controls: { summarizer: 'unsupported' } })
-  await page.getByRole('button', { name: /^Sourdough reel, take 3/ }).click()
+  await getButton(page, /^Sourdough reel, take 3/).click()
   await waitForEnhanced(app)
   await page.getByRole('button', { name: 'Forward 15 seconds' }).click()
   await captureScreen('detail')
@@ -14,21 +15,19 @@ test('a recording and its sheets', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Add marker' }).click()
   await getScrubber(page).click({ position: { x: 250, y: 40 } })
   await page.getByRole('button', { name: 'Add marker' }).click()
-  await page.getByRole('button', { name: /^Playback speed/ }).click()
+  await getButton(page, /^Playback speed/).click()
   await expect(page.getByRole('menuitem', { name: '1.5×' })).toBeVisible()
   await captureScreen('detail-speed')
   await page.getByRole('menuitem', { name: '1.25×' }).click()
   await captureScreen('detail-markers')
 
   await page.getByRole('button', { name: 'Edit markers' }).click()
-  await page
-    .getByRole('button', { name: /^Delete Marker/ })
+  await getButton(page, /^Delete Marker/)
     .last()
     .click()
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible()
   await captureScreen('detail-marker-sheet')
-  await page
-    .getByRole('button', { name: /^Rename Marker/ })
+  await getButton(page, /^Rename Marker/)
     .first()
     .click()
   await expect(page.getByRole('textbox')).toBeVisible()
@@ -44,7 +43,7 @@ test('a recording and its sheets', async ({ app, page, captureScreen }) => {
   await captureScreen('detail-info')
   await page.keyboard.press('Escape')
 
-  await page.getByRole('button', { name: /^Sourdough reel, take 3/ }).click()
+  await getButton(page, /^Sourdough reel, take 3/).click()
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible()
   await captureScreen('detail-rename')
 })

@@ -1,7 +1,8 @@
 import { readdirSync, truncateSync } from 'node:fs'
 import { join } from 'node:path'
 import { uploadFromOtherPhone } from '../steps/cloud'
-import { getSettingsRow, goBack, openSettings } from '../steps/settings'
+import { getButton, goBack } from '../steps/controls'
+import { getSettingsRow, openSettings } from '../steps/settings'
 import { expect, test } from '../support/fixtures'
 
 test('settings and its pages', async ({ app, page, captureScreen }) => {
@@ -76,7 +77,7 @@ test('a full account, and deleting its copy offline', async ({ app, page, captur
   await getSettingsRow(page, 'Delete all data').click()
   await page.getByRole('textbox').fill('DELETE')
   await captureScreen('settings-delete-all')
-  await page.getByRole('button', { name: 'Delete all', exact: true }).click()
+  await getButton(page, 'Delete all').click()
   await expect(page.getByText(/will be deleted as soon as/)).toBeVisible()
   await captureScreen('library-cloud-deletion-queued')
 })

@@ -1,10 +1,9 @@
-import type { Page } from '@playwright/test'
 import type { FakeControlValues } from '@dev/fakes/fakeControls'
 import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { addSampleRecording, saveTestCut } from '@dev/samples/sampleRecording'
 import { addTestRecording } from '@dev/testing/testRecordings'
+import { chooseMenuItem, getButton, waitForText } from '../steps/controls'
 import {
-  chooseTranscriptAction,
   FIRST_LINE,
   getTranscriptLine,
   openLineMenu,
@@ -13,15 +12,7 @@ import {
   waitForTranscript,
 } from '../steps/speech'
 import type { AppDriver } from '../support/AppDriver'
-import { expect, test } from '../support/fixtures'
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click()
-}
-
-function waitForText(page: Page, text: string) {
-  return expect(page.getByText(text).last()).toBeVisible()
-}
+import { test } from '../support/fixtures'
 
 function openWithTranscriber(app: AppDriver, transcriber: FakeControlValues['transcriber']) {
   return openSampleRecording(app, { transcriber }, (headlessApp: HeadlessApp) => {
@@ -35,35 +26,36 @@ test('transcript and its menus', async ({ app, page, captureScreen }) => {
   await getTranscriptLine(page, 'Wake your starter').click()
   await captureScreen('transcript')
 
-  await pressButton(page, 'Transcript actions')
+  await getButton(page, 'Transcript actions').click()
   await captureScreen('transcript-menu')
   await page.getByRole('menuitem', { name: 'Change language' }).click()
   await waitForText(page, 'Spoken language')
   await captureScreen('transcript-language')
-  await pressButton(page, /^Close$/)
+  await getButton(page, 'Close').click()
 
   await openLineMenu(page, FIRST_LINE)
   await captureScreen('transcript-line-menu')
-  await pressButton(page, 'Correct line')
+  await getButton(page, 'Correct line').click()
   await waitForText(page, 'What was said')
   await captureScreen('transcript-correct')
 })
 
 test('suggestions', async ({ app, page, captureScreen }) => {
   await openSampleRecording(app)
-  await pressButton(page, '4 suggestions')
+  await getButton(page, /^4 suggestions/).click()
   await page.mouse.wheel(0, 400)
   await captureScreen('suggestions')
 
-  for (const kind of ['summary', 'keywords', 'chapters']) await pressButton(page, `Accept ${kind}`)
-  await pressButton(page, 'Dismiss title')
-  await pressButton(page, 'Overview')
+  for (const kind of ['summary', 'keywords', 'chapters'])
+    await getButton(page, `Accept ${kind}`).click()
+  await getButton(page, 'Dismiss title').click()
+  await getButton(page, /^Overview/).click()
   await page.mouse.wheel(0, 100)
   await captureScreen('suggestions-accepted')
 
   await app.setControls({ summarizer: 'failing' })
-  await pressButton(page, 'Overview')
-  await chooseTranscriptAction(page, 'Suggest a summary')
+  await getButton(page, /^Overview/).click()
+  await chooseMenuItem(page, 'Transcript actions', 'Suggest a summary')
   await waitForText(page, 'Couldn’t suggest')
   await captureScreen('suggestions-failed')
 })
@@ -73,7 +65,7 @@ test('missing model', async ({ app, page, captureScreen }) => {
   await waitForText(page, 'needs to download English')
   await captureScreen('transcript-needs-model')
 
-  await pressButton(page, 'Download')
+  await getButton(page, 'Download').click()
   await app.setControls({ network: 'offline' })
   const downloadButton = page.getByRole('dialog').getByRole('button', { name: 'Download' })
   await downloadButton.click()
@@ -95,16 +87,16 @@ test('transcription states', async ({ app, page, captureScreen }) => {
   await captureScreen('transcript-failed')
 
   await app.setControls({ transcriber: 'stalled' })
-  await pressButton(page, 'Retry')
+  await getButton(page, 'Retry').click()
   await waitForText(page, 'Transcribing on this phone')
   await captureScreen('transcript-progress')
 
-  await pressButton(page, 'Stop transcribing')
+  await getButton(page, 'Stop transcribing').click()
   await waitForText(page, 'No transcript yet')
   await captureScreen('transcript-missing')
 
   await app.setControls({ transcriber: 'unsupported' })
-  await pressButton(page, /^Transcribe$/)
+  await getButton(page, 'Transcribe').click()
   await waitForText(page, 'can’t turn speech into text')
   await captureScreen('transcript-unsupported')
 
@@ -136,12 +128,12 @@ test('read by another voice', async ({ app, page, captureScreen }) => {
   await waitForText(page, 'Rishi')
   await captureScreen('read-by-voice')
 
-  await pressButton(page, 'Generate')
+  await getButton(page, /^Generate/).click()
   await waitForText(page, 'Something went wrong')
   await captureScreen('read-by-voice-failed')
 
   await app.setControls({ synthesizer: 'stalled' })
-  await pressButton(page, 'Generate')
+  await getButton(page, /^Generate/).click()
   await waitForText(page, 'Ava is reading')
   await captureScreen('read-by-voice-progress')
 
@@ -157,8 +149,8 @@ test('read by another voice without voices or Pro', async ({ app, page, captureS
   await captureScreen('read-by-voice-no-voices')
 
   await app.setControls({ synthesizer: 'stalled' })
-  await pressButton(page, 'Check again')
-  await pressButton(page, '2 more voices')
-  await pressButton(page, 'Preview Daniel')
+  await getButton(page, 'Check again').click()
+  await getButton(page, '2 more voices').click()
+  await getButton(page, 'Preview Daniel').click()
   await captureScreen('read-by-voice-locked')
 })

@@ -6,15 +6,12 @@ import type { LaunchOptions } from '@dev/preview/previewApi'
 import { importSampleRecording } from '@dev/samples/sampleRecording'
 import { addTestRecording } from '@dev/testing/testRecordings'
 import type { AppDriver } from '../support/AppDriver'
+import { chooseMenuItem, getButton } from './controls'
 import { openSampleRecording } from './speech'
 
 /** For `receiveSyncedChange`. */
 export const SYNCED_EDIT_SQL = `UPDATE recordings
   SET edits = '[{"type":"cut","startMs":20000,"endMs":30000,"params":{},"order":1}]'`
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true })
-}
 
 /** From Recording Detail. */
 export async function openEditor(page: Page) {
@@ -39,8 +36,7 @@ export async function getWaveformPoint(page: Page, timeMs: number) {
 }
 
 export async function showWholeRecording(page: Page) {
-  await getButton(page, 'More actions').click()
-  await page.getByRole('menuitem', { name: 'Show whole recording' }).click()
+  await chooseMenuItem(page, 'More actions', 'Show whole recording')
   await expect(page.getByRole('menu')).toBeHidden()
 }
 

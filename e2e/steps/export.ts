@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test'
 import type { AppDriver } from '../support/AppDriver'
+import { getButton } from './controls'
 
 interface ExportOptions {
   audio?: 'M4A' | 'WAV' | 'None'
@@ -8,14 +9,14 @@ interface ExportOptions {
 
 /** From Recording Detail. */
 export async function openExportSheet(page: Page) {
-  await page.getByRole('button', { name: 'Export', exact: true }).click()
+  await getButton(page, 'Export').click()
   await expect(page.getByRole('dialog', { name: 'Export' })).toBeVisible()
 }
 
 export async function startExport(page: Page, { audio, textFormats = [] }: ExportOptions = {}) {
   if (audio) await page.getByRole('radio', { name: audio }).click()
   for (const name of textFormats) await page.getByRole('checkbox', { name }).click()
-  await page.getByRole('button', { name: /^Export \d/ }).click()
+  await getButton(page, /^Export \d/).click()
 }
 
 /** From Recording Detail. Returns the files that reach the share sheet, and ends on the result. */

@@ -1,8 +1,16 @@
+import { encodeWav, generateSyllables } from '@dev/fakes/generatedAudio'
 import { expect, type Page } from '@playwright/test'
+import { getButton } from './controls'
 
 /** A row's name starts with the recording's title. */
 export function getRecordingRow(page: Page, title: string) {
   return page.getByRole('button', { name: `${title},` })
+}
+
+/** A file for the document picker, with two seconds of audio. */
+export function createWavFile(title: string) {
+  const buffer = Buffer.from(encodeWav(generateSyllables(2000)))
+  return { name: `${title}.wav`, mimeType: 'audio/wav', buffer }
 }
 
 export async function searchFor(page: Page, text: string) {
@@ -10,7 +18,7 @@ export async function searchFor(page: Page, text: string) {
 }
 
 export async function selectRecordings(page: Page, titles: string[]) {
-  await page.getByRole('button', { name: 'Select', exact: true }).click()
+  await getButton(page, 'Select').click()
   for (const title of titles) await page.getByRole('checkbox', { name: `${title},` }).click()
   await expect(page.getByRole('heading', { name: `${titles.length} selected` })).toBeVisible()
 }

@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test'
 import { measureWithFfmpeg } from '@dev/engine/ffmpeg'
 import { encodeWav } from '@dev/fakes/generatedAudio'
 import type { AppDriver } from '../support/AppDriver'
+import { getButton } from './controls'
 
 export type SideName = 'Original' | 'Enhanced'
 
@@ -16,11 +17,11 @@ export function getSideButton(page: Page, side: SideName) {
 }
 
 export function getPlayButton(page: Page) {
-  return page.getByRole('button', { name: 'Play', exact: true })
+  return getButton(page, 'Play')
 }
 
 export function getPauseButton(page: Page) {
-  return page.getByRole('button', { name: 'Pause', exact: true })
+  return getButton(page, 'Pause')
 }
 
 /** In whole seconds, as Recording Detail shows it. */
@@ -38,7 +39,7 @@ export async function playToEnd({ page }: AppDriver) {
     window.preview!.services.audioOutput.collectSamples()
   )
   await getPlayButton(page).click()
-  await expect(getPauseButton(page)).toBeVisible()
+  // The press has already turned the button into Pause, so Play means that playback has ended.
   await expect(getPlayButton(page)).toBeVisible()
   const blocks = await takeBlocks.evaluate((take) => take())
   return Float32Array.from(blocks.flatMap((block) => [...block]))

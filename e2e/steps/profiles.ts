@@ -1,9 +1,6 @@
 import { expect, type Page } from '@playwright/test'
 import type { AppDriver } from '../support/AppDriver'
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true })
-}
+import { getButton } from './controls'
 
 /** From the Library. */
 export async function openProfiles(page: Page) {
@@ -19,11 +16,6 @@ export function getProfileCard(page: Page, name: string) {
 export async function openProfileEditor(page: Page, name: string) {
   await getProfileCard(page, name).click()
   await expect(getButton(page, `Rename ${name}`)).toBeVisible()
-}
-
-export async function chooseProfileAction(page: Page, name: string, action: string) {
-  await getButton(page, `Actions for ${name}`).click()
-  await page.getByRole('menuitem', { name: action }).click()
 }
 
 /** From the Profiles screen, with Pro. The profile is named after its preset. */
@@ -85,3 +77,5 @@ export function importProfileText(app: AppDriver, text: string) {
   }
   return app.pickFiles(getButton(app.page, 'Import profile'), [file])
 }
+
+export { getButton }

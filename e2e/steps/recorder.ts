@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
 import type { AppDriver } from '../support/AppDriver'
+import { getButton } from './controls'
 
 /** The length of the speech sample. */
 export const SPEECH_SAMPLE_MS = 50_000
@@ -13,13 +14,13 @@ export function disableRealTimeInput(app: AppDriver) {
 export async function startRecording(app: AppDriver) {
   await disableRealTimeInput(app)
   const { microphonePermission } = await app.page.evaluate(() => window.preview!.getControls())
-  await app.page.getByRole('button', { name: 'Record', exact: true }).click()
+  await getButton(app.page, 'Record').click()
   if (microphonePermission === 'ask') await app.answerAlert('Allow')
   await waitForRecording(app)
 }
 
 export function waitForRecording({ page }: AppDriver) {
-  return expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeEnabled()
+  return expect(getButton(page, 'Pause')).toBeEnabled()
 }
 
 /** Delivers the next `durationMs` of the speech sample at once. */
@@ -32,7 +33,7 @@ export function pushSpeech(app: AppDriver, durationMs: number, gainDb = 0) {
 
 /** Taps Stop, and waits for Recording Detail. */
 export async function stopRecording({ page }: AppDriver) {
-  await page.getByRole('button', { name: 'Stop', exact: true }).click()
+  await getButton(page, 'Stop').click()
   await expect(page.getByRole('slider', { name: 'Playback position' })).toBeVisible()
 }
 

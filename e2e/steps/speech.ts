@@ -3,6 +3,7 @@ import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import type { LaunchOptions } from '@dev/preview/previewApi'
 import { addSampleRecording } from '@dev/samples/sampleRecording'
 import type { AppDriver } from '../support/AppDriver'
+import { getButton } from './controls'
 
 /** The first line of the speech sample. */
 export const FIRST_LINE = 'Good bread asks for very little from you.'
@@ -21,7 +22,7 @@ export async function openSampleRecording(
 
 /** A line's name is its time, a comma and its text. `text` can be any part of that. */
 export function getTranscriptLine(page: Page, text: string) {
-  return page.getByRole('button', { name: /^[\d:]+, / }).filter({ hasText: text })
+  return getButton(page, /^[\d:]+, /).filter({ hasText: text })
 }
 
 /** On Recording Detail, for a recording of at least the first 3 seconds of the speech sample. */
@@ -29,13 +30,11 @@ export function waitForTranscript({ page }: AppDriver) {
   return expect(getTranscriptLine(page, FIRST_LINE)).toBeVisible()
 }
 
-export async function chooseTranscriptAction(page: Page, name: string) {
-  await page.getByRole('button', { name: 'Transcript actions' }).click()
-  await page.getByRole('menuitem', { name }).click()
-}
-
-export function openLineMenu(page: Page, text: string) {
-  return getTranscriptLine(page, text).click({ delay: 700 })
+export async function openLineMenu(page: Page, text: string) {
+  await getTranscriptLine(page, text).hover()
+  await page.mouse.down()
+  await expect(getButton(page, 'Copy line')).toBeVisible()
+  await page.mouse.up()
 }
 
 export async function openReadByVoice(page: Page) {

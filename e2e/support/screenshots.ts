@@ -24,7 +24,11 @@ const variants = {
 
 export type VariantName = keyof typeof variants
 
-const AUDITED_VARIANTS: VariantName[] = ['light', 'dark']
+/** The dark variant differs in color only. */
+const AUDITS: Partial<Record<VariantName, Axe.RunOnly>> = {
+  light: { type: 'tag', values: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] },
+  dark: { type: 'rule', values: ['color-contrast'] },
+}
 
 /** Parses a comma-separated list. Without one, returns every variant. */
 export function parseVariantNames(list: string | undefined) {
@@ -49,16 +53,16 @@ async function applyVariant(app: AppDriver, { colorScheme, viewport, controls }:
   await waitForLayout(app.page)
 }
 
-async function findAccessibilityViolations(page: Page) {
+async function findAccessibilityViolations(page: Page, audit: Axe.RunOnly) {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') })
   }
-  return page.evaluate(async () => {
+  return page.evaluate(async (runOnly) => {
     const { violations } = await (window as unknown as { axe: typeof Axe }).axe.run(
       // react-native-web drops the role of a modal that another one covers.
       { exclude: '[aria-modal]:not([role])' },
       {
-        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+        runOnly,
         resultTypes: ['violations'],
         // Screen readers on phones scroll a view that has no focusable child.
         rules: { 'scrollable-region-focusable': { enabled: false } },
@@ -67,21 +71,22 @@ async function findAccessibilityViolations(page: Page) {
     return violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.failureSummary}\n${node.html.slice(0, 300)}`)
     )
-  })
+  }, audit)
 }
 
 /** Audits the current state in light and dark, and saves it in each of `savedVariants`. */
 export async function captureVariants(app: AppDriver, name: string, savedVariants: VariantName[]) {
   const { page } = app
-  for (const variantName of new Set([...AUDITED_VARIANTS, ...savedVariants])) {
+  for (const variantName of new Set<VariantName>(['light', 'dark', ...savedVariants])) {
     await applyVariant(app, variants[variantName])
     if (savedVariants.includes(variantName)) {
       // A waveform reloads its peaks after a change of width.
       if (variantName !== 'dark') await page.waitForTimeout(150)
       await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`) })
     }
-    if (AUDITED_VARIANTS.includes(variantName)) {
-      const violations = await findAccessibilityViolations(page)
+    const audit = AUDITS[variantName]
+    if (audit) {
+      const violations = await findAccessibilityViolations(page, audit)
       expect.soft(violations, `axe violations in ${variantName}/${name}`).toEqual([])
     }
   }

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { createThemedStyles, radii, spacing } from '@/theme'
+import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '@/theme'
 
 interface CardProps extends ViewProps {
   isHighlighted?: boolean
@@ -14,6 +14,11 @@ export function Card({ isHighlighted = false, style, ...viewProps }: CardProps):
 export function Separator({ style }: Pick<ViewProps, 'style'>): ReactElement {
   const styles = useStyles()
   return <View style={[styles.separator, style]} />
+}
+
+/** The separator of a list that is as wide as the screen. */
+export function ListSeparator(): ReactElement {
+  return <Separator style={useStyles().listSeparator} />
 }
 
 /** A card of rows, with a separator between each two children. */
@@ -43,5 +48,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   highlighted: { borderColor: colors.accentBorder, backgroundColor: colors.accentHighlight },
   separator: { height: 1, backgroundColor: colors.border },
   group: { padding: 0, overflow: 'hidden' },
+  listSeparator: { marginHorizontal: SCREEN_MARGIN },
   groupSeparator: { marginHorizontal: spacing.md },
 }))

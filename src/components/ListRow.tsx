@@ -8,14 +8,14 @@ interface ListRowProps extends RowContentProps {
   onPress?: PressHandler
   /** Replaces the chevron; null removes it. It can be a control only without `onPress`. */
   trailing?: ReactNode
-  isDisabled?: boolean
+
   style?: StyleProp<ViewStyle>
 }
 
 export function ListRow({
   onPress,
   trailing,
-  isDisabled,
+
   style,
   ...contentProps
 }: ListRowProps): ReactElement {
@@ -30,7 +30,7 @@ export function ListRow({
 
   const hasChevron = trailing === undefined && !contentProps.isDestructive
   return (
-    <AppPressable onPress={onPress} isDisabled={isDisabled} style={[rowStyle, style]}>
+    <AppPressable onPress={onPress} style={[rowStyle, style]}>
       <RowContent {...contentProps} />
       {hasChevron ? <Icon name="chevron-right" size={16} color="textSecondary" /> : trailing}
     </AppPressable>

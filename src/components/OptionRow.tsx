@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/theme'
 import { AppPressable, type PressHandler } from './AppPressable'
 import { Icon, type IconName } from './Icon'
@@ -27,7 +27,6 @@ interface OptionRowProps extends RowContentProps, SelectionMarkProps {
   /** A separate control before the row, such as a preview button. */
   leadingControl?: ReactNode
   isDisabled?: boolean
-  style?: StyleProp<ViewStyle>
 }
 
 export function OptionRow({
@@ -36,7 +35,7 @@ export function OptionRow({
   onPress,
   leadingControl,
   isDisabled,
-  style,
+
   ...contentProps
 }: OptionRowProps): ReactElement {
   return (
@@ -47,7 +46,7 @@ export function OptionRow({
         aria-checked={isSelected}
         onPress={onPress}
         isDisabled={isDisabled}
-        style={[rowStyle, styles.option, style]}
+        style={[rowStyle, styles.option]}
       >
         <RowContent {...contentProps} />
         <SelectionMark isSelected={isSelected} kind={kind} />

@@ -4,28 +4,25 @@ import { ActivityIndicator } from 'react-native'
 import { type ColorName, useTheme } from '@/theme'
 
 interface SpinnerProps {
-  size?: 'small' | 'large'
   color?: ColorName
-  label?: string
+
   /** Hides the spinner from screen readers, where adjacent text says the same. */
   isDecorative?: boolean
 }
 
 export function Spinner({
-  size = 'small',
   color = 'accent',
-  label,
+
   isDecorative = false,
 }: SpinnerProps): ReactElement {
   const { t } = useTranslation()
   const { colors } = useTheme()
   return (
     <ActivityIndicator
-      size={size}
       color={colors[color]}
       accessible={!isDecorative}
       aria-hidden={isDecorative}
-      aria-label={isDecorative ? undefined : (label ?? t('loading'))}
+      aria-label={isDecorative ? undefined : t('loading')}
     />
   )
 }

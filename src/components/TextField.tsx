@@ -7,18 +7,15 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput'
 interface TextFieldProps extends Omit<AppTextInputProps, 'hasError'> {
   label: string
   error?: string | null
-  hint?: string
 }
 
 export function TextField({
   label,
   error,
-  hint,
+
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const note = error ?? hint
-
   useEffect(() => {
     if (error) announce(error)
   }, [error])
@@ -29,9 +26,9 @@ export function TextField({
         {label}
       </AppText>
       <AppTextInput aria-label={label} hasError={Boolean(error)} {...inputProps} />
-      {note ? (
-        <AppText variant="section" weight="regular" color={error ? 'redText' : 'textTertiary'}>
-          {note}
+      {error ? (
+        <AppText variant="section" weight="regular" color="redText">
+          {error}
         </AppText>
       ) : null}
     </View>

@@ -56,7 +56,7 @@ export function UnavailableRecording({ query }: UnavailableRecordingProps): Reac
     }
     return (
       <EmptyState
-        icon="trash-2"
+        icon="history"
         title={t('deleted.title')}
         message={t('deleted.message', { title: recording.title })}
         actionLabel={t('library:recentlyDeleted.restore')}

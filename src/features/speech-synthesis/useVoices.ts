@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { claimAudioFocus, releaseAudioFocus, type FocusOwner } from '@/features/playback/audioFocus'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
+import { useCancellableTask } from '@/features/runtime/useCancellableTask'
 import { listVoices, type Voice } from './voices'
 
 /** Lists the voices again when the app returns to the foreground, since the user may have added one. */

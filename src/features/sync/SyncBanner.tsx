@@ -18,7 +18,7 @@ interface SyncBannerProps {
 
 /** Shows what keeps sync from finishing, with a way forward. Renders nothing when all is well. */
 export function SyncBanner({ style }: SyncBannerProps): ReactElement | null {
-  const { t } = useTranslation('sync')
+  const { t } = useTranslation(['sync', 'common'])
   const runtime = useRuntime()
   const navigation = useNavigation()
   const showError = useErrorToast()
@@ -27,7 +27,7 @@ export function SyncBanner({ style }: SyncBannerProps): ReactElement | null {
   const count = useSyncStatus((status) => status.damagedCount || status.unreadableCount)
   if (!notice) return null
 
-  const retryProps = { actionLabel: t('actions.retry'), onAction: runtime.syncEngine.syncNow }
+  const retryProps = { actionLabel: t('common:retry'), onAction: runtime.syncEngine.syncNow }
   const enterCodeProps: NoticeProps = {
     icon: 'key-round',
     actionLabel: t('actions.enterCode'),

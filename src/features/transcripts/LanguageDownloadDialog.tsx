@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { Banner, Dialog, ProgressBar, useActionAfterDismissal } from '@/components'
 import { describeError } from '@/features/errors/userFacingError'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useCancellableTask } from '@/features/runtime/useCancellableTask'
 import { hasErrorCode } from '@/services/serviceError'
 import type { TranscriptionLanguage } from '@/services/speech'
 import { downloadLanguage } from './requestTranscription'
-import { useCancellableTask } from './useCancellableTask'
 import { useLanguages } from './useLanguages'
 
 interface LanguageDownloadDialogProps {

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import {
-  BottomBar,
   Button,
   EmptyState,
+  FloatingCard,
   type IconName,
+  Introduction,
   Screen,
   ScreenHeader,
   Spinner,
@@ -39,6 +40,9 @@ export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): Rea
   const isCodeSaved = useSyncStatus(({ activeKey }) => activeKey?.isCodeSaved === true)
   const hasProblem = useSyncStatus(({ problem }) => problem !== null)
 
+  const [hasFocusedCode, setHasFocusedCode] = useState(false)
+  const message = t(`encryption.${state}.message`, { provider: runtime.cloudStore.providerName })
+
   /** The user may have left while the work ran. */
   function closeScreen(): void {
     if (navigation.isFocused()) navigation.goBack()
@@ -52,16 +56,16 @@ export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): Rea
     if (state === 'off') {
       const turnSyncOn = (): Promise<void> => setSyncEnabled(runtime, true).catch(showError)
       return (
-        <BottomBar>
+        <FloatingCard direction="column">
           <Button label={t('encryption.turnOn')} onPress={turnSyncOn} />
-        </BottomBar>
+        </FloatingCard>
       )
     }
     if (state !== 'on' || isCodeSaved) return undefined
     return (
-      <BottomBar>
+      <FloatingCard direction="column">
         <Button icon="check" label={t('encryption.saved')} onPress={confirmCodeSaved} />
-      </BottomBar>
+      </FloatingCard>
     )
   }
 
@@ -71,14 +75,21 @@ export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): Rea
       header={<ScreenHeader title={t('encryption.title')} onBack={() => navigation.goBack()} />}
       footer={renderFooter()}
     >
-      <EmptyState
-        icon={ICONS[state]}
-        title={t(`encryption.${state}.title`)}
-        message={t(`encryption.${state}.message`, { provider: runtime.cloudStore.providerName })}
-        style={styles.introduction}
-      />
+      {/* The short form keeps the code's field above the keyboard. */}
+      {state === 'locked' && hasFocusedCode ? (
+        <Introduction style={styles.shortIntroduction}>{message}</Introduction>
+      ) : (
+        <EmptyState
+          icon={ICONS[state]}
+          title={t(`encryption.${state}.title`)}
+          message={message}
+          style={styles.introduction}
+        />
+      )}
       {state === 'preparing' && (hasProblem ? <SyncBanner /> : <Spinner />)}
-      {state === 'locked' && <JoinForm onJoined={closeScreen} />}
+      {state === 'locked' && (
+        <JoinForm onFocus={() => setHasFocusedCode(true)} onJoined={closeScreen} />
+      )}
       {state !== 'preparing' && keyId && (
         <RecoveryCodeCard
           key={keyId}
@@ -91,5 +102,6 @@ export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): Rea
 }
 
 const styles = StyleSheet.create({
+  shortIntroduction: { marginBottom: spacing.lg },
   introduction: { flexGrow: 0, paddingHorizontal: spacing.sm },
 })

@@ -5,21 +5,18 @@ import { StyleSheet } from 'react-native'
 import licenses from '@/assets/licenses.json'
 import {
   AppText,
+  Introduction,
   ListRow,
+  ListSeparator,
   Screen,
   ScreenHeader,
-  Separator,
   Sheet,
   useBottomInset,
 } from '@/components'
 import type { ScreenProps } from '@/navigation/routes'
-import { SCREEN_MARGIN, spacing } from '@/theme'
+import { SCREEN_MARGIN } from '@/theme'
 
 type Component = (typeof licenses.components)[number]
-
-function RowSeparator(): ReactElement {
-  return <Separator style={styles.separator} />
-}
 
 export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactElement {
   const { t } = useTranslation('settings')
@@ -39,11 +36,9 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactEl
         data={licenses.components}
         keyExtractor={({ name }) => name}
         contentContainerStyle={{ paddingBottom: bottomInset }}
-        ItemSeparatorComponent={RowSeparator}
+        ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={
-          <AppText color="textSecondary" style={styles.introduction}>
-            {t('licenses.intro')}
-          </AppText>
+          <Introduction style={styles.introduction}>{t('licenses.intro')}</Introduction>
         }
         renderItem={({ item }) => (
           <ListRow
@@ -68,7 +63,6 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
+  introduction: { paddingHorizontal: SCREEN_MARGIN },
   row: { paddingHorizontal: SCREEN_MARGIN },
-  separator: { marginHorizontal: SCREEN_MARGIN },
 })

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { AppText, EmptyState, IconTile, Screen, ScreenHeader } from '@/components'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import type { ScreenProps } from '@/navigation/routes'
 import { spacing } from '@/theme'
 
+const PLATFORM = Platform.OS === 'android' ? 'android' : 'ios'
+
 const TOPICS = [
   { name: 'device', icon: 'smartphone' },
   { name: 'sync', icon: 'shield-check' },
-  { name: 'backups', icon: 'database-backup' },
-  { name: 'purchases', icon: 'shopping-bag' },
+  { name: `backups.${PLATFORM}`, icon: 'database-backup' },
+  { name: `purchases.${PLATFORM}`, icon: 'shopping-bag' },
   { name: 'control', icon: 'archive' },
 ] as const
 

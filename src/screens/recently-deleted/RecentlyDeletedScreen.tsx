@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import {
-  BottomBar,
   Button,
   EmptyState,
   ErrorState,
+  FloatingCard,
   Introduction,
   MenuButton,
   Screen,
@@ -105,7 +105,7 @@ export function RecentlyDeletedScreen({
         {error && <ErrorState message={describeError(error)} onRetry={refetch} />}
         {!error && !items && <SkeletonRows />}
         {!error && items && (
-          <EmptyState icon="trash-2" title={t('recentlyDeleted.empty')} message={explanation} />
+          <EmptyState icon="history" title={t('recentlyDeleted.empty')} message={explanation} />
         )}
       </Screen>
     )
@@ -119,14 +119,14 @@ export function RecentlyDeletedScreen({
     <Screen
       header={header}
       footer={
-        <BottomBar>
+        <FloatingCard direction="column">
           <Button
             label={t('recentlyDeleted.purgeAll')}
             variant="redTonal"
             icon="trash-2"
             onPress={purgeAll}
           />
-        </BottomBar>
+        </FloatingCard>
       }
     >
       <FlashList

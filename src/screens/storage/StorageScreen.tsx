@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import {
   AppText,
-  BottomBar,
   Button,
   ErrorState,
+  FloatingCard,
   Screen,
   ScreenHeader,
   SkeletonRows,
@@ -54,7 +54,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
       isScrollable
       header={<ScreenHeader title={t('storage.title')} onBack={() => navigation.goBack()} />}
       footer={
-        <BottomBar>
+        <FloatingCard direction="column">
           <Button
             variant="tonal"
             icon="brush-cleaning"
@@ -62,7 +62,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
             isDisabled={!storageUse?.bytesByCategory.cache}
             onPress={() => clearCache().catch(showError)}
           />
-        </BottomBar>
+        </FloatingCard>
       }
     >
       {renderContent()}

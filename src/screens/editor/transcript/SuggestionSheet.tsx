@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText, Button, IconButton, OptionRow, Separator, Sheet } from '@/components'
+import { AppText, Button, IconButton, ListSeparator, OptionRow, Sheet } from '@/components'
 import type { CutSuggestion } from '@/features/edits/cutSuggestions'
 import { buildCutEdits } from '@/features/edits/editTools'
 import { joinWords } from '@/features/transcripts/words'
@@ -105,7 +105,7 @@ export function SuggestionSheet({
         extraData={declinedKeys}
         keyExtractor={(suggestion) => suggestion.key}
         renderItem={renderSuggestion}
-        ItemSeparatorComponent={RowSeparator}
+        ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={
           <AppText variant="secondary" color="textSecondary" style={styles.hint}>
             {t('suggestions.hint')}
@@ -116,11 +116,6 @@ export function SuggestionSheet({
   )
 }
 
-function RowSeparator(): ReactElement {
-  return <Separator style={styles.separator} />
-}
-
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
-  separator: { marginHorizontal: SCREEN_MARGIN },
 })

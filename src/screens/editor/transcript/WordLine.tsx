@@ -43,6 +43,12 @@ export function WordLine({ segment, onToggleRange }: WordLineProps): ReactElemen
   )
   const isLineCut = words.every((word) => word.isCut)
 
+  function isWordSelected(word: (typeof words)[number] | undefined): boolean {
+    if (!word || word.isCut || !selection) return false
+    const midpointMs = getMidpointMs(word)
+    return midpointMs >= selection.startMs && midpointMs < selection.endMs
+  }
+
   function renderWord(word: (typeof words)[number], index: number): ReactElement {
     const midpointMs = getMidpointMs(word)
     if (word.isCut) {
@@ -60,8 +66,7 @@ export function WordLine({ segment, onToggleRange }: WordLineProps): ReactElemen
         </View>
       )
     }
-    const isSelected =
-      !!selection && midpointMs >= selection.startMs && midpointMs < selection.endMs
+    const isSelected = isWordSelected(word)
     return (
       <AppPressable
         key={index}
@@ -69,8 +74,17 @@ export function WordLine({ segment, onToggleRange }: WordLineProps): ReactElemen
         aria-checked={isSelected}
         hitSlop={{ top: WORD_HIT_SLOP, bottom: WORD_HIT_SLOP }}
         onPress={() => onToggleRange({ startMs: midpointMs, endMs: midpointMs + 1 })}
-        style={[styles.word, isSelected && styles.selectedWord]}
+        style={styles.word}
       >
+        {isSelected && (
+          <View
+            style={[
+              styles.highlight,
+              !isWordSelected(words[index - 1]) && styles.highlightStart,
+              !isWordSelected(words[index + 1]) && styles.highlightEnd,
+            ]}
+          />
+        )}
         <AppText
           variant="rowTitle"
           weight="regular"
@@ -129,7 +143,16 @@ const useStyles = createThemedStyles(({ colors, hasLargeText, textScale }) => ({
     minHeight: WORD_HEIGHT,
     paddingHorizontal: 2.5 * textScale,
   },
-  selectedWord: { backgroundColor: colors.accentTonal },
+  highlight: {
+    position: 'absolute',
+    top: 3,
+    bottom: 3,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.accentTonal,
+  },
+  highlightStart: { borderTopLeftRadius: radii.badge, borderBottomLeftRadius: radii.badge },
+  highlightEnd: { borderTopRightRadius: radii.badge, borderBottomRightRadius: radii.badge },
   cutText: { textDecorationLine: 'line-through' },
   playingText: { textDecorationLine: 'underline' },
 }))

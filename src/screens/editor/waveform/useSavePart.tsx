@@ -4,7 +4,7 @@ import { Dialog, ProgressBar, useToast } from '@/components'
 import { buildPartTitle, savePartAsRecording } from '@/features/edits/savePart'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
+import { useCancellableTask } from '@/features/runtime/useCancellableTask'
 import { useEditor } from '../EditorContext'
 
 interface PartSaver {

@@ -15,7 +15,12 @@ import { spacing } from '@/theme'
 /** Leaves room for separators and stray spaces around a pasted code. */
 const MAX_INPUT_LENGTH = 100
 
-export function JoinForm({ onJoined }: { onJoined: () => void }): ReactElement {
+interface JoinFormProps {
+  onFocus: () => void
+  onJoined: () => void
+}
+
+export function JoinForm({ onFocus, onJoined }: JoinFormProps): ReactElement {
   const { t } = useTranslation('sync')
   const runtime = useRuntime()
   const { showToast } = useToast()
@@ -61,6 +66,7 @@ export function JoinForm({ onJoined }: { onJoined: () => void }): ReactElement {
         spellCheck={false}
         enterKeyHint="go"
         submitBehavior="blurAndSubmit"
+        onFocus={onFocus}
         onChangeText={changeCode}
         onSubmitEditing={submitCode}
         style={styles.field}

@@ -15,7 +15,7 @@ import { exportRecording, type ExportResult } from '@/features/export/exportReco
 import { useTextAvailability } from '@/features/export/useTextAvailability'
 import type { Recording } from '@/features/recordings/recording'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
+import { useCancellableTask } from '@/features/runtime/useCancellableTask'
 import { hasErrorCode } from '@/services/serviceError'
 import { spacing } from '@/theme'
 import { ExportOptions } from './ExportOptions'

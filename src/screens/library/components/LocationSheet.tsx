@@ -75,7 +75,7 @@ export function LocationSheet({
             onPress={() => closeThenRun(() => navigation.navigate('Organize'))}
           />
           <ListRow
-            icon="trash-2"
+            icon="history"
             label={t('recentlyDeleted.title')}
             onPress={() => closeThenRun(() => navigation.navigate('RecentlyDeleted'))}
           />

@@ -7,7 +7,7 @@ import { useIsPro } from '@/features/billing/useIsPro'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { shareRecording } from '@/features/export/shareRecording'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
+import { useCancellableTask } from '@/features/runtime/useCancellableTask'
 import { spacing } from '@/theme'
 
 interface ActionBarProps {

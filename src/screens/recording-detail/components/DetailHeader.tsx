@@ -11,7 +11,13 @@ import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { InfoSheet } from './InfoSheet'
 import { RenameDialog } from './RenameDialog'
 
-export function DetailHeader({ recording }: { recording: Recording }): ReactElement {
+interface DetailHeaderProps {
+  recording: Recording
+  /** True once the title under the header has scrolled away. */
+  showsTitle: boolean
+}
+
+export function DetailHeader({ recording, showsTitle }: DetailHeaderProps): ReactElement {
   const { t } = useTranslation(['detail', 'common'])
   const { database } = useRuntime()
   const navigation = useNavigation()
@@ -37,6 +43,7 @@ export function DetailHeader({ recording }: { recording: Recording }): ReactElem
   return (
     <>
       <ScreenHeader
+        title={showsTitle ? recording.title : undefined}
         onBack={() => navigation.goBack()}
         trailing={
           <>

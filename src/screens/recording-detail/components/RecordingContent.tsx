@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Screen } from '@/components'
@@ -29,6 +29,7 @@ export function RecordingContent({ recording, parameters }: RecordingContentProp
   const { t } = useTranslation('detail')
   const navigation = useNavigation()
   const player = usePlayer()
+  const [isPlayerHidden, setIsPlayerHidden] = useState(false)
   const { durationMs, edits } = recording
   const timeline = useMemo(() => buildTimeline(durationMs, edits), [durationMs, edits])
   const audio = useRecordingAudio(recording, timeline, player)
@@ -46,13 +47,14 @@ export function RecordingContent({ recording, parameters }: RecordingContentProp
 
   return (
     <Screen
-      header={<DetailHeader recording={recording} />}
+      header={<DetailHeader recording={recording} showsTitle={isPlayerHidden} />}
       footer={<ActionBar recordingId={recording.id} onShare={() => player.pause()} />}
     >
       <TranscriptList
         recording={recording}
         timeline={timeline}
         player={player}
+        onPlayerHiddenChange={setIsPlayerHidden}
         header={
           <View style={styles.sections}>
             <RecordingSummary recording={recording} />

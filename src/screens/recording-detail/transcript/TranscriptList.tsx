@@ -37,6 +37,7 @@ interface TranscriptListProps {
   player: Player
   /** Everything above the transcript. The list gives it the screen's margins. */
   header: ReactNode
+  onPlayerHiddenChange: (isPlayerHidden: boolean) => void
 }
 
 /** The share of `header` that lies above the player's play button. */
@@ -58,6 +59,7 @@ export function TranscriptList({
   timeline,
   player,
   header,
+  onPlayerHiddenChange,
 }: TranscriptListProps): ReactElement {
   const { t } = useTranslation('transcripts')
   const { sourceTimeMs } = useRoute<RouteProp<RouteParameters, 'RecordingDetail'>>().params
@@ -83,6 +85,9 @@ export function TranscriptList({
     headerHeight * PLAY_BUTTON_POSITION,
     sourceTimeMs && mapToEditedTime(timeline, sourceTimeMs)
   )
+
+  const { isPlayerHidden } = visibility
+  useEffect(() => onPlayerHiddenChange(isPlayerHidden), [isPlayerHidden, onPlayerHiddenChange])
 
   const isReady = hasLines && status?.isQueued === false && !status.failure
   const [hasSeenJob, setHasSeenJob] = useState(false)

@@ -5,7 +5,7 @@ import { exportArchive, type ExportedArchive } from '@/features/archive/exportAr
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { describeError } from '@/features/errors/userFacingError'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
+import { useCancellableTask } from '@/features/runtime/useCancellableTask'
 import { hasErrorCode } from '@/services/serviceError'
 import { ArchiveDialog, type DialogText } from './ArchiveDialog'
 

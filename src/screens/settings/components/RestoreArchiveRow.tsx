@@ -4,7 +4,7 @@ import { announce, ListRow } from '@/components'
 import { restoreArchive, type RestoreOutcome } from '@/features/archive/restoreArchive'
 import { describeError } from '@/features/errors/userFacingError'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
-import { useCancellableTask } from '@/features/transcripts/useCancellableTask'
+import { useCancellableTask } from '@/features/runtime/useCancellableTask'
 import { hasErrorCode } from '@/services/serviceError'
 import { ArchiveDialog, type DialogText } from './ArchiveDialog'
 
