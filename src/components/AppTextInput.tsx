@@ -85,5 +85,10 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multilineInput: { minHeight: 104, maxHeight: 180, paddingTop: 12, textAlignVertical: 'top' },
+  multilineInput: {
+    minHeight: Math.max(104, 70 * fontScale),
+    maxHeight: 180,
+    paddingTop: 12,
+    textAlignVertical: 'top',
+  },
 }))

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
-import { type ColorName, MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme'
+import { type ColorName, MIN_TOUCH_SIZE, spacing, useIsNarrow, useTheme } from '@/theme'
 import { announce } from './announce'
 import { AppPressable, type PressHandler } from './AppPressable'
 import { AppText } from './AppText'
@@ -51,6 +51,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation()
   const { colors, hasLargeText, textScale } = useTheme()
+  const isNarrow = useIsNarrow()
   const { content, fill, border } = tones[tone]
 
   useEffect(() => {
@@ -69,7 +70,8 @@ export function Banner({
       </AppText>
     </AppPressable>
   )
-  const stacksAction = hasLargeText || (actionLabel?.length ?? 0) > MAX_INLINE_ACTION_LENGTH
+  const stacksAction =
+    hasLargeText || isNarrow || (actionLabel?.length ?? 0) > MAX_INLINE_ACTION_LENGTH
 
   return (
     <View

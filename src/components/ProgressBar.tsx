@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { type StyleProp, View, type ViewStyle } from 'react-native'
+import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { createThemedStyles, radii } from '@/theme'
 import { useAnimatedNumber } from './useAnimatedNumber'
@@ -10,15 +10,9 @@ interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number
   height?: number
-  style?: StyleProp<ViewStyle>
 }
 
-export function ProgressBar({
-  label,
-  fraction,
-  height = 6,
-  style,
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, fraction, height = 6 }: ProgressBarProps): ReactElement {
   const styles = useStyles()
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100)
   const animatedPercent = useAnimatedNumber(percent)
@@ -32,7 +26,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { height }, style]}
+      style={[styles.track, { height }]}
     >
       <Animated.View style={[styles.fill, fillStyle]} />
     </View>

@@ -16,6 +16,8 @@ interface ScreenProps {
   footer?: ReactNode
   /** Wraps the content in a ScrollView with the screen margins. Otherwise it has no padding. */
   isScrollable?: boolean
+  /** Without it, the screen stays still under the keyboard of a dialog. */
+  avoidsKeyboard?: boolean
 
   contentStyle?: StyleProp<ViewStyle>
   children: ReactNode
@@ -25,6 +27,7 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
+  avoidsKeyboard = false,
 
   contentStyle,
   children,
@@ -36,6 +39,7 @@ export function Screen({
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
+      enabled={avoidsKeyboard}
       behavior="padding"
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >

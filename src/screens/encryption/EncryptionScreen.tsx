@@ -72,6 +72,7 @@ export function EncryptionScreen({ navigation }: ScreenProps<'Encryption'>): Rea
   return (
     <Screen
       isScrollable
+      avoidsKeyboard
       header={<ScreenHeader title={t('encryption.title')} onBack={() => navigation.goBack()} />}
       footer={renderFooter()}
     >

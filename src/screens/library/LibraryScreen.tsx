@@ -39,6 +39,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
       (await queryNumber(database, 'SELECT EXISTS (SELECT 1 FROM recordings)')) === 1,
   })
 
+  const clearFilter = (): void => setFilter(EMPTY_FILTER)
+
   function leaveMode(): void {
     Keyboard.dismiss()
     setSearchText(null)
@@ -83,13 +85,12 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   function renderFooter(): ReactElement | null {
     if (selectedIds)
       return <SelectionToolbar recordingIds={[...selectedIds]} onFinished={leaveMode} />
-    return searchText === null ? (
-      <RecordCard onImportStarted={() => setFilter(EMPTY_FILTER)} />
-    ) : null
+    // A filter would hide the new recording.
+    return searchText === null ? <RecordCard onAdd={clearFilter} /> : null
   }
 
   return (
-    <Screen header={renderHeader()} footer={renderFooter()}>
+    <Screen avoidsKeyboard={searchText !== null} header={renderHeader()} footer={renderFooter()}>
       {hasRecordings && !selectedIds && (
         <>
           <SearchBar searchText={searchText} onChange={setSearchText} onCancel={leaveMode} />
@@ -101,14 +102,10 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
           filter={filter}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}
-          onClearFilter={() => setFilter(EMPTY_FILTER)}
+          onClearFilter={clearFilter}
         />
       ) : (
-        <SearchResults
-          searchText={searchText}
-          filter={filter}
-          onClearFilter={() => setFilter(EMPTY_FILTER)}
-        />
+        <SearchResults searchText={searchText} filter={filter} onClearFilter={clearFilter} />
       )}
     </Screen>
   )

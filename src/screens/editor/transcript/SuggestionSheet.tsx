@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText, Button, IconButton, ListSeparator, OptionRow, Sheet } from '@/components'
 import type { CutSuggestion } from '@/features/edits/cutSuggestions'
 import { buildCutEdits } from '@/features/edits/editTools'
@@ -57,31 +57,33 @@ export function SuggestionSheet({
     const text = joinWords(item.words)
     const { startMs, endMs } = item.cutRange
     return (
-      <OptionRow
-        kind="checkbox"
-        label={t('suggestions.quote', { text })}
-        description={t(`suggestions.${item.kind}`, {
-          time: formatDuration(startMs),
-          following: item.followingText,
-        })}
-        isSelected={!declinedKeys.has(item.key)}
-        onPress={() => toggleSuggestion(item.key)}
-        leadingControl={
-          <IconButton
-            icon="play-filled"
-            variant="tonal"
-            size={36}
-            iconSize={16}
-            label={t('suggestions.listen', { text })}
-            onPress={() =>
-              player.playRange({
-                startMs: startMs - PREVIEW_MARGIN_MS,
-                endMs: endMs + PREVIEW_MARGIN_MS,
-              })
-            }
-          />
-        }
-      />
+      <View style={styles.row}>
+        <OptionRow
+          kind="checkbox"
+          label={t('suggestions.quote', { text })}
+          description={t(`suggestions.${item.kind}`, {
+            time: formatDuration(startMs),
+            following: item.followingText,
+          })}
+          isSelected={!declinedKeys.has(item.key)}
+          onPress={() => toggleSuggestion(item.key)}
+          leadingControl={
+            <IconButton
+              icon="play-filled"
+              variant="tonal"
+              size={36}
+              iconSize={16}
+              label={t('suggestions.listen', { text })}
+              onPress={() =>
+                player.playRange({
+                  startMs: startMs - PREVIEW_MARGIN_MS,
+                  endMs: endMs + PREVIEW_MARGIN_MS,
+                })
+              }
+            />
+          }
+        />
+      </View>
     )
   }
 
@@ -117,5 +119,6 @@ export function SuggestionSheet({
 }
 
 const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.xs },
   hint: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
 })

@@ -8,7 +8,7 @@ import {
   type OutputProfileId,
 } from '@/features/export/outputProfiles'
 import { formatNumber } from '@/i18n/format'
-import { createThemedStyles, radii, spacing } from '@/theme'
+import { createThemedStyles, radii, spacing, useIsNarrow } from '@/theme'
 
 const TILES: Record<OutputProfileId, { icon: IconName; trait?: 'mono' | 'small' }> = {
   social: { icon: 'clapperboard' },
@@ -30,6 +30,7 @@ export function OutputProfileGrid({
 }: OutputProfileGridProps): ReactElement {
   const { t } = useTranslation('export')
   const styles = useStyles()
+  const isNarrow = useIsNarrow()
 
   function renderTile(id: OutputProfileId): ReactElement {
     const { icon, trait } = TILES[id]
@@ -44,7 +45,7 @@ export function OutputProfileGrid({
         onPress={() => onChange(id)}
         style={[styles.tile, isSelected && styles.selectedTile]}
       >
-        <Icon name={icon} color={isSelected ? 'accent' : 'textSecondary'} />
+        {!isNarrow && <Icon name={icon} color={isSelected ? 'accent' : 'textSecondary'} />}
         <View style={styles.text}>
           <AppText weight="medium">{t(`outputProfiles.${id}`)}</AppText>
           <AppText variant="caption" color="textSecondary">

@@ -6,16 +6,26 @@ import { announce, Button, FloatingCard, IconButton } from '@/components'
 import { useErrorToast } from '@/features/errors/useErrorToast'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 
-export function RecordCard({ onImportStarted }: { onImportStarted: () => void }): ReactElement {
+interface RecordCardProps {
+  /** Called when a recording or an import starts. */
+  onAdd: () => void
+}
+
+export function RecordCard({ onAdd }: RecordCardProps): ReactElement {
   const { t } = useTranslation(['library', 'import'])
   const navigation = useNavigation()
   const { documentPicker, importQueue } = useRuntime()
   const showError = useErrorToast()
 
+  function openRecorder(): void {
+    onAdd()
+    navigation.navigate('Recorder', { startsOnEntry: true })
+  }
+
   async function pickAndImportFiles(): Promise<void> {
     const files = await documentPicker.pickDocuments('audio')
     if (files.length === 0) return
-    onImportStarted()
+    onAdd()
     void importQueue.importFiles(files).then((recordingIds) => {
       const count = recordingIds.filter(Boolean).length
       if (count > 0) announce(t('import:finished', { count }))
@@ -28,7 +38,7 @@ export function RecordCard({ onImportStarted }: { onImportStarted: () => void })
         label={t('record')}
         icon="record"
         variant="redTonal"
-        onPress={() => navigation.navigate('Recorder', { startsOnEntry: true })}
+        onPress={openRecorder}
         style={styles.recordButton}
       />
       <IconButton

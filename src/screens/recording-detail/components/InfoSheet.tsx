@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListRow, RowGroup, Sheet } from '@/components'
+import { getFileExtension } from '@/features/files/originalFiles'
 import type { Recording } from '@/features/recordings/recording'
 import {
   formatDate,
@@ -19,10 +20,11 @@ interface InfoSheetProps {
 /** Describes the untouched original. */
 export function InfoSheet({ recording, ...modalProps }: InfoSheetProps): ReactElement {
   const { t } = useTranslation(['detail', 'common'])
-  const { createdAt, sampleRate, bitDepth, inputDevice } = recording
+  const { codec, createdAt, sampleRate, bitDepth, inputDevice } = recording
   const date = { day: formatDate(createdAt), time: formatTimeOfDay(createdAt) }
   const format = t(bitDepth > 0 ? 'info.losslessFormatValue' : 'info.formatValue', {
-    codec: recording.codec.toUpperCase(),
+    // People know uncompressed audio by its file type, such as WAV.
+    codec: (codec === 'pcm' ? getFileExtension(recording.originalPath) : codec).toUpperCase(),
     kilohertz: formatNumber(sampleRate / 1000, sampleRate % 1000 === 0 ? 0 : 1),
     bitDepth,
   })
