@@ -1,4 +1,5 @@
 import { getButton, waitForText } from '../steps/controls'
+import { receiveSyncedChange } from '../steps/editor'
 import { getRecordingRow, selectRecordings } from '../steps/library'
 import {
   getBuyButton,
@@ -103,7 +104,9 @@ test('profile editor at work', async ({ app, page, captureScreen }) => {
   await app.launch({ seedsSampleLibrary: true, link: PROFILES_LINK, controls: PRO_CONTROLS })
   await openProfileEditor(page, 'Warm')
   await page.evaluate(() => {
-    window.preview!.services.audioProcessor.analyzeSource = () => new Promise(() => undefined)
+    const { audioProcessor } = window.preview!.services
+    audioProcessor.renderSamples = audioProcessor.analyzeSource = () =>
+      new Promise<never>(() => undefined)
   })
 
   await getButton(page, 'Use latest recording').click()
@@ -189,4 +192,18 @@ test('profile picker', async ({ app, page, captureScreen }) => {
   await getButton(page, 'Voice Profile: Warm').click()
   await expect(getButton(page, 'Manage profiles')).toBeVisible()
   await captureScreen('profile-picker')
+})
+
+test('a batch whose recordings are gone', async ({ app, page, captureScreen }) => {
+  await app.launch({
+    seedsSampleLibrary: true,
+    controls: { ...PRO_CONTROLS, audioProcessor: 'stalled' },
+  })
+  await selectRecordings(page, ['Episode 42 intro'])
+  await startBatch(page, 'Warm')
+  await waitForText(page, '0 of 1 done')
+
+  await receiveSyncedChange(app, 'DELETE FROM batch_items')
+  await waitForText(page, 'No batch in progress')
+  await captureScreen('batch-empty')
 })

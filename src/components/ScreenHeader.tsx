@@ -11,6 +11,7 @@ interface ScreenHeaderProps {
   title?: string | ReactElement
   /** Shows a large title at the leading edge instead of a centered one. */
   isLarge?: boolean
+  maxTitleLineCount?: number
   onBack?: PressHandler
   onClose?: PressHandler
   trailing?: ReactNode
@@ -19,6 +20,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   isLarge = false,
+  maxTitleLineCount = isLarge ? 1 : 2,
   onBack,
   onClose,
   trailing,
@@ -40,7 +42,8 @@ export function ScreenHeader({
             variant={isLarge ? 'largeTitle' : 'header'}
             align={isLarge ? 'auto' : 'center'}
             maxScale={MAX_BAR_TEXT_SCALE}
-            numberOfLines={isLarge ? 1 : 2}
+            numberOfLines={maxTitleLineCount}
+            style={styles.titleText}
           >
             {title}
           </AppText>
@@ -69,7 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN - TARGET_OVERHANG,
   },
   side: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  leadingSide: { flexShrink: 1000, minWidth: MIN_TOUCH_SIZE },
+  leadingSide: { flexShrink: 1_000_000, minWidth: MIN_TOUCH_SIZE },
   trailingSide: { justifyContent: 'flex-end', minWidth: MIN_TOUCH_SIZE },
   centeredTitle: {
     flexGrow: 1,
@@ -77,5 +80,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
+  titleText: { maxWidth: '100%' },
   largeTitle: { flex: 1, paddingHorizontal: TARGET_OVERHANG },
 })

@@ -1,8 +1,6 @@
 import { getMidpointMs, type TimeRange } from '@/features/timeline/timeRange'
 import { findLastIndexAtOrBefore } from '@/utils/findLastIndexAtOrBefore'
 
-export { getMidpointMs }
-
 // `words` are the words that the edits keep, in order and in edited time.
 
 /** Both indexes are inclusive. */

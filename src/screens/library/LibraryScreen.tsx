@@ -17,7 +17,7 @@ import { SelectionToolbar } from './components/SelectionToolbar'
 import { useBackAction } from './useBackAction'
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
-  const { t } = useTranslation('library')
+  const { t, i18n } = useTranslation('library')
   const [chosenFilter, setFilter] = useState(EMPTY_FILTER)
   /** Null outside search mode. */
   const [searchText, setSearchText] = useState<string | null>(null)
@@ -99,6 +99,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
       )}
       {searchText === null ? (
         <RecordingList
+          // The list memoizes its translated date headings.
+          key={i18n.language}
           filter={filter}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}

@@ -43,6 +43,7 @@ export function DetailHeader({ recording, showsTitle }: DetailHeaderProps): Reac
   return (
     <>
       <ScreenHeader
+        maxTitleLineCount={1}
         title={showsTitle ? recording.title : undefined}
         onBack={() => navigation.goBack()}
         trailing={
