@@ -12,7 +12,6 @@ export interface LaunchedApp {
 const launchesByServices = new WeakMap<Services, Promise<LaunchedApp>>()
 
 async function startApp(services: Services): Promise<LaunchedApp> {
-  await applyLocale(services.locale)
   const runtime = await startRuntime(services)
   return { runtime, queryClient: createQueryClient(runtime.database) }
 }
@@ -21,7 +20,9 @@ async function startApp(services: Services): Promise<LaunchedApp> {
  * Starts the runtime once for `services`. Android can destroy and recreate the screens while a
  * recording continues, so the runtime outlives them. A failed launch can be tried again.
  */
-export function launchApp(services: Services): Promise<LaunchedApp> {
+export async function launchApp(services: Services): Promise<LaunchedApp> {
+  // Android also recreates the screens when the language changes.
+  await applyLocale(services.locale)
   const launch =
     launchesByServices.get(services) ??
     startApp(services).catch((error: unknown) => {
