@@ -13,6 +13,8 @@ export interface AudioFileInfo {
   bitDepth: number
   /** The duration that the header declares, if any. Only decoding gives the exact duration. */
   declaredDurationMs: number | null
+  /** The first 1024 bytes of the comment in `AudioTags`, for a WAV or M4A; otherwise empty. */
+  comment: string
   /** Set for a mono 48 kHz WAV, which is read in place without decoding. */
   pcm: PcmSource | null
 }

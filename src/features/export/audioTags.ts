@@ -1,7 +1,7 @@
 import type { Recording } from '@/features/recordings/recording'
 import type { AudioTags } from '@/services/audioProcessor'
 
-/** Not translated, so that other software can search for it. */
+/** Not translated and never reworded: an import, and other software, recognize this exact text. */
 export const SYNTHESIZED_COMMENT = 'Synthesized speech: read by a system voice in Tonewell'
 
 export function buildAudioTags({

@@ -9,7 +9,10 @@ import type { HeadlessApp } from '@dev/host/startHeadlessApp'
 import { createTestApp, createTestDirectory } from '@dev/testing/createTestApp'
 import { purgeCacheOnce } from '@dev/testing/purgeCacheOnce'
 import { listCacheFiles, listOriginalFiles } from '@dev/testing/storedFiles'
+import { addTestRecording } from '@dev/testing/testRecordings'
 import { describeError } from '@/features/errors/userFacingError'
+import { OUTPUT_PROFILES } from '@/features/export/outputProfiles'
+import { writeEnhancedFile } from '@/features/export/writeEnhancedFile'
 import { resolveDataPath } from '@/features/files/originalFiles'
 import { readRecording } from '@/features/recordings/recording'
 import { convertMsToFrames } from '@/services/pcm'
@@ -145,6 +148,30 @@ describe('importFile', () => {
     const app = await createTestApp(purgeCacheOnce('decodeFile'))
 
     expect(await importPath(app, encodeInput('take.flac', TONE))).toMatchObject({ codec: 'flac' })
+  })
+})
+
+describe('the synthesized mark', () => {
+  it.each(['wav', 'm4a'] as const)('survives an export to %s and an import', async (format) => {
+    const app = await createTestApp()
+    const recordingId = await addTestRecording(app, { durationMs: 500 })
+    await app.database.executeBatch([{ sql: 'UPDATE recordings SET is_synthesized = 1' }])
+    const outputPath = join(createTestDirectory(), `export.${format}`)
+    const outputProfile = OUTPUT_PROFILES.message
+    await writeEnhancedFile(app, { recordingId, format, outputProfile, outputPath })
+
+    const importedId = await importFile(app, describeHostFile(outputPath))
+
+    expect((await readRecording(app.database, importedId)).isSynthesized).toBe(true)
+  })
+
+  it('is not set by any other comment', async () => {
+    const app = await createTestApp()
+    const path = encodeInput('in.wav', [...TONE, '-metadata', 'comment=Second take'])
+
+    const importedId = await importFile(app, describeHostFile(path))
+
+    expect((await readRecording(app.database, importedId)).isSynthesized).toBe(false)
   })
 })
 

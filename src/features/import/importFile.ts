@@ -2,6 +2,7 @@ import { ensureFreeSpace } from '@/features/cache/cacheSpace'
 import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
 import { cacheDecodedPcm, estimatePcmSizeBytes } from '@/features/enhancement/sourceAudio'
 import { UserFacingError } from '@/features/errors/userFacingError'
+import { SYNTHESIZED_COMMENT } from '@/features/export/audioTags'
 import { createOriginalPath, storeOriginal } from '@/features/files/originalFiles'
 import { runInTemporaryDirectory } from '@/features/files/temporaryFiles'
 import { buildEnqueueStatement } from '@/features/jobs/job'
@@ -101,6 +102,7 @@ async function storeFile(
         sampleRate: fileInfo.sampleRate,
         bitDepth: fileInfo.bitDepth,
         codec: fileInfo.codec,
+        isSynthesized: fileInfo.comment === SYNTHESIZED_COMMENT,
       }),
       buildEnqueueStatement('transcribe', id),
     ]
