@@ -5,6 +5,8 @@ export const processingSchema: string[] = [
     kind TEXT NOT NULL,
     recording_id TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
     is_waiting_for_space INTEGER NOT NULL DEFAULT 0,
+    -- The running attempt, and each earlier one during which the process died.
+    attempt_count INTEGER NOT NULL DEFAULT 0,
     UNIQUE (recording_id, kind)
   )`,
   `CREATE TABLE cache_entries (

@@ -47,3 +47,7 @@ export async function runRenderJob(core: AppCore, job: Job, options: TaskOptions
   }
   await writeEnhanceState(core, job, 'ready')
 }
+
+export function abandonRenderJob(core: AppCore, job: Job): Promise<void> {
+  return writeEnhanceState(core, job, 'failed', 'failed')
+}

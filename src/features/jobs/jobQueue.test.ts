@@ -3,21 +3,27 @@ import { createHostDatabase } from '@dev/host/createHostDatabase'
 import { insertRecordingRow } from '@dev/testing/insertRecordingRows'
 import { migrateDatabase } from '@/database/migrateDatabase'
 import { observeDatabase } from '@/database/observeDatabase'
+import type { Database } from '@/services/database'
 import { ServiceError } from '@/services/serviceError'
 import { buildCancelStatement, buildEnqueueStatement, type JobKind } from './job'
 import { createJobQueue } from './jobQueue'
-import type { JobHandler } from './jobWorker'
+import { MAX_ATTEMPT_COUNT, type JobHandler } from './jobWorker'
 
-/** A queue over three recordings, whose jobs run until the test finishes them. */
+/** A queue over three recordings. */
 async function createQueue() {
-  const database = observeDatabase(createHostDatabase(':memory:'))
+  const database = createHostDatabase(':memory:')
   await migrateDatabase(database)
   for (const [createdAt, id] of ['old', 'middle', 'new'].entries())
     await insertRecordingRow(database, { id, createdAt })
+  return launchQueue(database)
+}
 
+/** Jobs run until the test finishes them. An earlier queue sees no write, as if it were killed. */
+function launchQueue(hostDatabase: Database) {
+  const database = observeDatabase(hostDatabase)
   const events: string[] = []
   const finishers = new Map<string, () => void>()
-  const runJob: JobHandler = ({ recordingId }, { signal }) =>
+  const runJob: JobHandler['runJob'] = ({ recordingId }, { signal }) =>
     new Promise((resolve, reject) => {
       events.push(`start ${recordingId}`)
       finishers.set(recordingId, resolve)
@@ -27,12 +33,18 @@ async function createQueue() {
       })
     })
   const queue = createJobQueue(database, { runInBackground: (_kind, work) => work(() => {}) })
-  queue.start({ render: runJob, encode: runJob, transcribe: runJob, suggest: runJob })
+  const handler: JobHandler = {
+    runJob,
+    abandonJob: async ({ recordingId }) => void events.push(`abandon ${recordingId}`),
+  }
+  queue.start({ render: handler, encode: handler, transcribe: handler, suggest: handler })
   onTestFinished(() => void queue.pauseJobs())
 
   return {
     database,
     queue,
+    events,
+    relaunchQueue: () => launchQueue(hostDatabase),
     finishJob: (recordingId: string) => finishers.get(recordingId)?.(),
     enqueueJobs: (kind: JobKind, ...ids: string[]) =>
       database.executeBatch(ids.map((id) => buildEnqueueStatement(kind, id))),
@@ -105,5 +117,47 @@ describe('the job queue', () => {
     await enqueueJobs('render', 'old')
 
     await expectEvents('start new', 'start old')
+  })
+})
+
+describe('the attempt limit', () => {
+  /** Returns the launch that follows `crashCount` crashes during one job. */
+  async function launchAfterCrashes(crashCount: number) {
+    let launch = await createQueue()
+    await launch.enqueueJobs('render', 'old')
+    for (let crashIndex = 0; crashIndex < crashCount; crashIndex++) {
+      await launch.expectEvents('start old')
+      launch = launch.relaunchQueue()
+    }
+    return launch
+  }
+
+  it('abandons a job that every attempt left unfinished', async () => {
+    const { queue, database, events } = await launchAfterCrashes(MAX_ATTEMPT_COUNT)
+
+    await queue.waitUntilIdle()
+
+    expect(events).toEqual(['abandon old'])
+    expect(await database.executeQuery('SELECT id FROM jobs')).toEqual([])
+  })
+
+  it('does not count an attempt that a pause aborted', async () => {
+    const { queue, expectEvents } = await launchAfterCrashes(MAX_ATTEMPT_COUNT - 1)
+    await expectEvents('start old')
+
+    const resumeJobs = queue.pauseJobs()
+    await queue.waitUntilIdle()
+    resumeJobs()
+
+    await expectEvents('start old', 'abort old', 'start old')
+  })
+
+  it('starts from 0 for a new request', async () => {
+    const { enqueueJobs, expectEvents } = await launchAfterCrashes(MAX_ATTEMPT_COUNT)
+    await expectEvents('abandon old')
+
+    await enqueueJobs('render', 'old')
+
+    await expectEvents('abandon old', 'start old')
   })
 })

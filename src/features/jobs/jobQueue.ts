@@ -43,7 +43,7 @@ export function createJobQueue(
       workers = JOB_KINDS.map((kind) =>
         createJobWorker({
           kind,
-          runJob: handlers[kind],
+          handler: handlers[kind],
           database,
           backgroundWork,
           isPaused: () => pauseTokens.size > 0,

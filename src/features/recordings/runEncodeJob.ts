@@ -53,6 +53,13 @@ async function replaceCapture(
   })
 }
 
+/** Makes the capture the final original. */
+export function abandonEncodeJob({ database }: AppCore, { recordingId }: Job): Promise<void> {
+  return database.executeBatch([
+    { sql: 'UPDATE recordings SET pending_quality = NULL WHERE id = ?', parameters: [recordingId] },
+  ])
+}
+
 /**
  * Encodes a capture to its chosen quality. If that fails, for lack of an encoder or of space, the
  * capture becomes the final original.
@@ -67,11 +74,6 @@ export async function runEncodeJob(core: AppCore, job: Job, options: TaskOptions
     )
   } catch {
     throwIfAborted(options.signal)
-    await core.database.executeBatch([
-      {
-        sql: 'UPDATE recordings SET pending_quality = NULL WHERE id = ?',
-        parameters: [recording.id],
-      },
-    ])
+    await abandonEncodeJob(core, job)
   }
 }

@@ -2,19 +2,19 @@ import { createPurchaseManager, type PurchaseManager } from '@/features/billing/
 import { deleteUnfinishedCacheFiles } from '@/features/cache/cacheSpace'
 import { finishDataDeletion } from '@/features/data-deletion/deleteAllData'
 import { RESET_INTERRUPTED_RENDERS } from '@/features/enhancement/renderRequests'
-import { runRenderJob } from '@/features/enhancement/runRenderJob'
+import { abandonRenderJob, runRenderJob } from '@/features/enhancement/runRenderJob'
 import { RELEASE_STAGED_ORIGINALS } from '@/features/files/originalFiles'
 import { deleteTemporaryFiles } from '@/features/files/temporaryFiles'
 import { createImportQueue, type ImportQueue } from '@/features/import/importQueue'
 import { ensureDefaultProfile } from '@/features/profiles/profile'
 import { createRecorder, type Recorder } from '@/features/recorder/recorder'
 import { purgeExpiredRecordings } from '@/features/recordings/recentlyDeleted'
-import { runEncodeJob } from '@/features/recordings/runEncodeJob'
+import { abandonEncodeJob, runEncodeJob } from '@/features/recordings/runEncodeJob'
 import { createSearchIndexer, type SearchIndexer } from '@/features/search/searchIndexer'
-import { runSuggestJob } from '@/features/suggestions/runSuggestJob'
+import { abandonSuggestJob, runSuggestJob } from '@/features/suggestions/runSuggestJob'
 import { createSyncEngine, type SyncEngine } from '@/features/sync/syncEngine'
 import { retrySpeechJobsOnForeground } from '@/features/transcripts/retryOnForeground'
-import { runTranscribeJob } from '@/features/transcripts/runTranscribeJob'
+import { abandonTranscribeJob, runTranscribeJob } from '@/features/transcripts/runTranscribeJob'
 import type { Services } from '@/services/services'
 import { logError } from '@/utils/logError'
 import { createAppCore, type AppCore } from './appCore'
@@ -53,10 +53,22 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
   await purchaseManager.start()
   await syncEngine.start()
   core.jobQueue.start({
-    render: (job, options) => runRenderJob(core, job, options),
-    encode: (job, options) => runEncodeJob(core, job, options),
-    transcribe: (job, options) => runTranscribeJob(core, job, options),
-    suggest: (job, options) => runSuggestJob(core, job, options),
+    render: {
+      runJob: (job, options) => runRenderJob(core, job, options),
+      abandonJob: (job) => abandonRenderJob(core, job),
+    },
+    encode: {
+      runJob: (job, options) => runEncodeJob(core, job, options),
+      abandonJob: (job) => abandonEncodeJob(core, job),
+    },
+    transcribe: {
+      runJob: (job, options) => runTranscribeJob(core, job, options),
+      abandonJob: (job) => abandonTranscribeJob(core, job),
+    },
+    suggest: {
+      runJob: (job, options) => runSuggestJob(core, job, options),
+      abandonJob: (job) => abandonSuggestJob(core, job),
+    },
   })
   const stopSpeechRetries = retrySpeechJobsOnForeground(core)
   // The user may have freed space while away. Purging also retries the jobs that wait for it.

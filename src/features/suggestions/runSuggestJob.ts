@@ -40,3 +40,8 @@ export async function runSuggestJob(
   throwIfAborted(options.signal)
   await core.database.executeBatch(buildSaveSuggestionsStatements(recordingId, values))
 }
+
+export function abandonSuggestJob({ database }: AppCore, { recordingId }: Job): Promise<void> {
+  const failure = `The process died during every attempt for recordingId (${recordingId})`
+  return database.executeBatch(buildSaveSuggestionsStatements(recordingId, { failure }))
+}

@@ -72,3 +72,7 @@ export async function runTranscribeJob(
     if (!(error instanceof ServiceError)) throw error
   }
 }
+
+export function abandonTranscribeJob({ database }: AppCore, { recordingId }: Job): Promise<void> {
+  return database.executeBatch([buildSetFailureStatement(recordingId, 'failed')])
+}
