@@ -1,6 +1,6 @@
-import { mkdtempSync, rmSync } from 'node:fs'
+import { accessSync, constants, mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
-import { extname, join, resolve } from 'node:path'
+import { dirname, extname, join, resolve } from 'node:path'
 import { buildAddon } from '@dev/engine/engineBuild'
 import { describeHostFile } from '@dev/host/ScriptedUser'
 import { startHeadlessApp, type HeadlessApp } from '@dev/host/startHeadlessApp'
@@ -32,6 +32,17 @@ export interface EnhanceOptions {
 
 /** Writes the render as it is: mono 48 kHz, at its own level. */
 const RENDER_OUTPUT_PROFILE: OutputProfile = { ...OUTPUT_PROFILES.podcast, targetLufs: null }
+
+/** Fails before the render, which can take minutes. */
+function checkOutputDirectory(outputPath: string): void {
+  try {
+    accessSync(`${dirname(outputPath)}/`, constants.W_OK)
+  } catch (error) {
+    throw new Error(`output (${outputPath}) cannot be written: ${(error as Error).message}`, {
+      cause: error,
+    })
+  }
+}
 
 /** Names `path` in a refusal, because the engine sees only the app's copy of the file. */
 async function importPath(app: HeadlessApp, path: string, task: TaskOptions): Promise<string> {
@@ -79,6 +90,7 @@ export async function enhanceFile(
     throw new Error(`output (${outputPath}) must end in .wav or .m4a`)
   if (resolve(inputPath) === resolve(outputPath))
     throw new Error(`output (${outputPath}) is the input`)
+  checkOutputDirectory(outputPath)
   await buildAddon()
 
   const rootDirectory = mkdtempSync(join(tmpdir(), 'tonewell-enhance-'))

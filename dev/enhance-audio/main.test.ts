@@ -50,6 +50,7 @@ describe('enhance-audio', () => {
 
   it.each([
     [['notes.txt', 'out.wav'], "notes.txt: This file type can't be opened."],
+    [['take.wav', 'missing/out.wav'], 'output (missing/out.wav) cannot be written'],
     [['take.wav', 'out.mp3'], 'must end in .wav or .m4a'],
     [['take.wav', 'out.wav', '--intensity', '101'], 'from 0 to 100'],
   ])('fails on %j with one line and no output', (commandArguments, expectedMessage) => {
