@@ -105,6 +105,11 @@ export const syncSchema: string[] = [
     UPDATE recordings SET sync_state = 'uploading' WHERE id = new.id AND sync_state = 'synced';
   END`,
 
+  // The originals that a read has not found, so that sync checks these files and no others.
+  `CREATE TABLE missing_originals (
+    recording_id TEXT PRIMARY KEY REFERENCES recordings (id) ON DELETE CASCADE
+  )`,
+
   // The latest listing of the cloud. The generated columns are the fixed-width parts of a name.
   `CREATE TABLE cloud_objects (
     name TEXT PRIMARY KEY,
@@ -165,6 +170,7 @@ export const syncSchema: string[] = [
   END`,
   `CREATE TRIGGER track_recordings_original AFTER UPDATE OF original_path ON recordings BEGIN
     UPDATE sync_items SET original_sha256 = NULL, ${QUEUE_UPLOAD} WHERE id = new.id;
+    DELETE FROM missing_originals WHERE recording_id = new.id;
   END`,
   ...buildChildTriggers('recording_tags', (row) => `'tag:' || ${row}.tag_id`),
   ...buildChildTriggers('markers', (row) => `'marker:' || ${row}.id`),

@@ -48,7 +48,7 @@ describe('restoreArchive', () => {
 
     const outcome = await restoreFile(app, path)
 
-    expect(outcome).toEqual({ addedRecordingCount: 2, skippedCount: 0 })
+    expect(outcome).toEqual({ addedRecordingCount: 2, repairedRecordingCount: 0, skippedCount: 0 })
     expect(await describeLibrary(app)).toEqual(await describeLibrary(source))
   })
 

@@ -11,10 +11,13 @@ import {
   type TaskOptions,
 } from '@/services/task'
 import type { IncomingFile } from '@/services/userInterface'
+import { repairOriginal } from './repairOriginal'
 import { readItemFile, unpackArchive, type UnpackedItem } from './unpackArchive'
 
 export interface RestoreOutcome {
   addedRecordingCount: number
+  /** Recordings whose missing or damaged original was replaced. */
+  repairedRecordingCount: number
   /** Items that could not merge, because this phone's own copy is corrupt. */
   skippedCount: number
 }
@@ -26,11 +29,15 @@ async function mergeUnpackedItems(
   unpackedItems: UnpackedItem[],
   options: TaskOptions
 ): Promise<RestoreOutcome> {
-  const outcome = { addedRecordingCount: 0, skippedCount: 0 }
+  const outcome = { addedRecordingCount: 0, repairedRecordingCount: 0, skippedCount: 0 }
   for (const [index, { itemPath, originalPath }] of unpackedItems.entries()) {
     throwIfAborted(options.signal)
     // Each item is read again, so that memory does not grow with the library.
     const item = await readItemFile(core.fileSystem, itemPath)
+    // The repair comes first, because a merge can read the original.
+    if (item.kind === 'recording' && (await repairOriginal(core, item, originalPath as string))) {
+      outcome.repairedRecordingCount += 1
+    }
     try {
       const { isAdded } = await mergeIncomingItem(core, item, {
         overridesTombstone: true,

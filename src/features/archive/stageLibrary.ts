@@ -5,7 +5,7 @@ import { formatPlainText } from '@/features/export/transcriptText'
 import { getFileExtension, resolveDataPath } from '@/features/files/originalFiles'
 import type { AppCore } from '@/features/runtime/appCore'
 import { DamagedItemError } from '@/features/sync/items/libraryItem'
-import { readLocalItem } from '@/features/sync/items/readLocalItem'
+import { buildSaveChecksumStatement, readLocalItem } from '@/features/sync/items/readLocalItem'
 import { hasErrorCode } from '@/services/serviceError'
 import { throwIfAborted, type TaskOptions } from '@/services/task'
 import {
@@ -61,7 +61,10 @@ async function stageOriginal(
   const lease = core.fileCollector.leaseFile(resolveDataPath(core.fileSystem, row.path))
   await core.fileSystem.copyFile(lease.value, path).finally(lease.release)
   staging.fileCount += 1
-  return { baseName, sha256: await core.fileSystem.hashFile(path) }
+  const sha256 = await core.fileSystem.hashFile(path)
+  // A later restore needs the checksum to tell a damaged original from an intact one.
+  await core.database.executeBatch([buildSaveChecksumStatement(id, row.path, sha256)])
+  return { baseName, sha256 }
 }
 
 /** Returns the absolute path of the new file. */

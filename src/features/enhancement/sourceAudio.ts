@@ -1,11 +1,12 @@
 import { z } from 'zod'
 import { combineLeases, type Lease } from '@/features/files/lease'
-import { resolveDataPath } from '@/features/files/originalFiles'
+import { reportMissingOriginal, resolveDataPath } from '@/features/files/originalFiles'
 import { MAX_DURATION_MS } from '@/features/recordings/limits'
 import { readRecording, type Recording } from '@/features/recordings/recording'
 import type { AppCore } from '@/features/runtime/appCore'
 import type { AudioAnalysis } from '@/services/audioProcessor'
 import { FRAMES_PER_MS, type PcmSource } from '@/services/pcm'
+import { hasErrorCode } from '@/services/serviceError'
 import { scaleProgress, type TaskOptions } from '@/services/task'
 
 /** A recording's original as PCM, without edits, and its analysis. */
@@ -90,6 +91,10 @@ export function acquireSourcePcm(
         buildOptions
       )
     return hold(await acquireDecodedPcm(core, recording, decodeOriginal, options))
+  }).catch(async (error: unknown) => {
+    if (hasErrorCode(error, 'file-not-found'))
+      await reportMissingOriginal(core.database, recordingId)
+    throw error
   })
 }
 

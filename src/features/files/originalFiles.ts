@@ -55,6 +55,16 @@ export async function storeOriginal(
   }
 }
 
+/** Asks sync to download the recording's original. Sync first checks that the file is absent. */
+export function reportMissingOriginal(database: Database, recordingId: string): Promise<void> {
+  return database.executeBatch([
+    {
+      sql: 'INSERT OR IGNORE INTO missing_originals (recording_id) SELECT id FROM recordings WHERE id = ?',
+      parameters: [recordingId],
+    },
+  ])
+}
+
 /** For launch: marks each original whose row was never written as obsolete. */
 export const RELEASE_STAGED_ORIGINALS: SqlStatement = {
   sql: 'UPDATE obsolete_files SET is_staged = 0 WHERE is_staged',

@@ -1,80 +1,26 @@
 import { queryStrings } from '@/database/rows'
-import { ensureFreeSpace } from '@/features/cache/cacheSpace'
 import { ensureDefaultProfile } from '@/features/profiles/profile'
 import type { AppCore } from '@/features/runtime/appCore'
-import { hasErrorCode, ServiceError } from '@/services/serviceError'
-import { scaleProgress, throwIfAborted, type TaskOptions } from '@/services/task'
-import { buildMergedObjectStatement, listMissingObjects } from './cloud/cloudIndex'
+import { hasErrorCode } from '@/services/serviceError'
+import { scaleProgress, type TaskOptions } from '@/services/task'
+import { buildMergedObjectStatement } from './cloud/cloudIndex'
 import { OBJECT_TYPES } from './cloud/objectNames'
-import { CHUNK_SIZE_BYTES, DamagedObjectError, type Vault } from './cloud/vault'
-import type { DownloadDirectory } from './downloadDirectory'
-import { DamagedItemError, type RecordingItem } from './items/libraryItem'
+import { DamagedObjectError } from './cloud/vault'
+import { downloadOriginal, MissingChunkError, type PullContext } from './downloadOriginal'
+import { DamagedItemError } from './items/libraryItem'
 import { mergeIncomingItem } from './items/mergeIncomingItem'
+import { listMissingOriginals, pullMissingOriginal } from './missingOriginals'
 import { runConcurrently } from './runConcurrently'
 
-/** Downloads start without the user, so they leave room to record. */
-const RECORDING_RESERVE_BYTES = 200 * 1000 ** 2
-
-interface PullContext {
-  core: AppCore
-  vault: Vault
-  downloadDirectory: DownloadDirectory
-}
-
-/** The phone that has the recording has not uploaded all of it, or the listing is late. */
-class MissingChunkError extends Error {}
-
-/** Continues after the whole chunks that `path` already holds. */
-async function downloadOriginal(
-  { core, vault }: PullContext,
-  item: RecordingItem,
-  path: string,
-  options: TaskOptions
-): Promise<void> {
-  const { fileSystem } = core
-  const chunks = await vault.listChunks(item)
-  const names = chunks.map(({ name }) => name)
-  if ((await listMissingObjects(core.database, names)).size > 0) throw new MissingChunkError()
-
-  let offsetBytes = (await fileSystem.hasFile(path)) ? await fileSystem.getFileSize(path) : 0
-  if (offsetBytes % CHUNK_SIZE_BYTES !== 0) {
-    await fileSystem.deletePath(path)
-    offsetBytes = 0
-  }
-  await ensureFreeSpace(core, item.original.size_bytes - offsetBytes + RECORDING_RESERVE_BYTES)
-  for (const chunk of chunks.slice(offsetBytes / CHUNK_SIZE_BYTES)) {
-    throwIfAborted(options.signal)
-    const bytes = await vault.getChunk(chunk)
-    if (!bytes) throw new MissingChunkError()
-    await fileSystem.appendBytes(path, bytes)
-    options.onProgress?.(chunk.offsetBytes / item.original.size_bytes)
-  }
-
-  const sizeBytes = await fileSystem.getFileSize(path)
-  if (sizeBytes !== item.original.size_bytes) {
-    await fileSystem.deletePath(path)
-    throw new ServiceError('failed', `The system purged part of the download of id (${item.id})`)
-  }
-}
-
 async function pullRecord(context: PullContext, name: string, options: TaskOptions): Promise<void> {
-  const { core, vault, downloadDirectory } = context
+  const { core, vault } = context
   const item = await vault.getRecord(name)
   if (!item) return
   const itemTag = await vault.computeItemTag(item.id)
 
   const { isComplete } = await mergeIncomingItem(core, item, {
     cloudObject: { name, itemTag },
-    async fetchOriginal(recording) {
-      const path = `${await downloadDirectory.preparePath()}/${itemTag}-${recording.original.sha256}`
-      await downloadOriginal(context, recording, path, options).catch(async (error: unknown) => {
-        if (hasErrorCode(error, 'disk-full')) await core.fileSystem.deletePath(path)
-        throw error
-      })
-      if ((await core.fileSystem.hashFile(path)) === recording.original.sha256) return path
-      await core.fileSystem.deletePath(path)
-      throw new DamagedObjectError(name)
-    },
+    fetchOriginal: (recording) => downloadOriginal(context, recording, name, options),
   })
   if (isComplete) await core.database.executeBatch([buildMergedObjectStatement(name)])
 }
@@ -91,8 +37,9 @@ function markDamaged({ database }: AppCore, name: string, error: DamagedItemErro
 }
 
 /**
- * Merges each record that this phone has not merged yet. One that is damaged, incomplete or too
- * large for the disk does not stop the others; for the last, it resolves to `disk-full`.
+ * Merges each record that this phone has not merged yet, and downloads the originals reported as
+ * missing. One that is damaged, incomplete or too large for the disk does not stop the others; for
+ * the last, it resolves to `disk-full`.
  */
 export async function pullItems(
   context: PullContext,
@@ -102,19 +49,21 @@ export async function pullItems(
   let lacksDiskSpace = false
   let pulledItemCount = 0
 
+  async function handleItemError(recordName: string, error: unknown): Promise<void> {
+    if (error instanceof DamagedItemError) await markDamaged(core, recordName, error)
+    else if (hasErrorCode(error, 'disk-full')) lacksDiskSpace = true
+    else if (!(error instanceof MissingChunkError)) throw error
+  }
+
   async function pullItem(
     joinedNames: string,
     onProgress: TaskOptions['onProgress']
   ): Promise<void> {
     pulledItemCount += 1
     for (const name of joinedNames.split(' ')) {
-      try {
-        await pullRecord(context, name, { signal: options.signal, onProgress })
-      } catch (error) {
-        if (error instanceof DamagedItemError) await markDamaged(core, name, error)
-        else if (hasErrorCode(error, 'disk-full')) lacksDiskSpace = true
-        else if (!(error instanceof MissingChunkError)) throw error
-      }
+      await pullRecord(context, name, { signal: options.signal, onProgress }).catch(
+        (error: unknown) => handleItemError(name, error)
+      )
     }
   }
 
@@ -134,6 +83,11 @@ export async function pullItems(
     await pullType(OBJECT_TYPES.record, scaleProgress(options, 0.02, 1))
   } finally {
     if (pulledItemCount > 0) await ensureDefaultProfile(core)
+  }
+  for (const missingOriginal of await listMissingOriginals(core.database)) {
+    await pullMissingOriginal(context, missingOriginal, { signal: options.signal }).catch(
+      (error: unknown) => handleItemError(missingOriginal.recordName, error)
+    )
   }
   await context.downloadDirectory.deleteContent()
   return lacksDiskSpace ? 'disk-full' : null

@@ -1,4 +1,5 @@
 import { queryNumber, queryStrings } from '@/database/rows'
+import { reportMissingOriginal } from '@/features/files/originalFiles'
 import type { AppCore } from '@/features/runtime/appCore'
 import { hasErrorCode } from '@/services/serviceError'
 import { throwIfAborted, type TaskOptions } from '@/services/task'
@@ -111,6 +112,7 @@ export async function pushItems(core: AppCore, vault: Vault, options: TaskOption
         await core.database.executeBatch([
           { sql: 'UPDATE sync_items SET has_error = 1 WHERE id = ?', parameters: [id] },
         ])
+        if (hasErrorCode(error, 'file-not-found')) await reportMissingOriginal(core.database, id)
       }
     },
     options

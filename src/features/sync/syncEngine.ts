@@ -151,6 +151,9 @@ export function createSyncEngine(core: AppCore): SyncEngine {
         subscribeToTables(database, WATCHED_TABLES, () => {
           changeObserver.requestRun().catch(logError)
         }),
+        subscribeToTables(database, ['missing_originals'], () => {
+          if (isEnabled()) requestPass()
+        }),
         settings.state.subscribe((values, previousValues) => {
           if (values.isSyncEnabled === previousValues.isSyncEnabled) return
           status.setState({ problem: null })

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { jsonColumn, queryOneRow } from '@/database/rows'
 import { getFileExtension, resolveDataPath } from '@/features/files/originalFiles'
 import type { AppCore } from '@/features/runtime/appCore'
+import type { SqlStatement } from '@/services/database'
 import { hasErrorCode } from '@/services/serviceError'
 import {
   COLUMN_SCHEMAS,
@@ -84,18 +85,25 @@ const rowSchema = z.object({
   content: jsonColumn(z.looseObject({ original: z.looseObject({}).optional() })),
 })
 
+/** Stores the first checksum of the original at `relativePath`. A later one may be of damage. */
+export function buildSaveChecksumStatement(
+  id: string,
+  relativePath: string,
+  sha256: string
+): SqlStatement {
+  return {
+    sql: `UPDATE sync_items SET original_sha256 = coalesce(original_sha256, ?)
+          WHERE id = (SELECT id FROM recordings WHERE id = ? AND original_path = ?)`,
+    parameters: [sha256, id, relativePath],
+  }
+}
+
 /** Hashes an original, and stores the result so that it is hashed only once. */
 async function hashOriginal(core: AppCore, id: string, relativePath: string): Promise<string> {
   const lease = core.fileCollector.leaseFile(resolveDataPath(core.fileSystem, relativePath))
   try {
     const sha256 = await core.fileSystem.hashFile(lease.value)
-    await core.database.executeBatch([
-      {
-        sql: `UPDATE sync_items SET original_sha256 = ?
-              WHERE id = (SELECT id FROM recordings WHERE id = ? AND original_path = ?)`,
-        parameters: [sha256, id, relativePath],
-      },
-    ])
+    await core.database.executeBatch([buildSaveChecksumStatement(id, relativePath, sha256)])
     return sha256
   } catch (error) {
     if (!hasErrorCode(error, 'file-not-found')) throw error
