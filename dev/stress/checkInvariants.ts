@@ -73,6 +73,8 @@ export async function checkInvariants(
   previousChecksums: Checksums,
   allowsDeletion: boolean
 ): Promise<void> {
+  // An interrupted sync resumes at launch, and would add recordings during the checks.
+  await app.syncEngine.syncNow()
   await app.jobQueue.waitUntilIdle()
   await app.searchIndexer.waitUntilIdle()
   await app.syncEngine.runPaused(async () => {
