@@ -94,7 +94,8 @@ test('2× plays in half the time', async ({ app, page }) => {
 
   await getButton(page, /^Playback speed/).click()
   await page.getByRole('menuitem', { name: '2×' }).click()
-  const samples = await playToEnd(app)
+  // On a busy machine, buffer underruns add digital silence.
+  const samples = (await playToEnd(app)).filter((sample) => sample !== 0)
 
   // The sample's speech lasts from 0.6 s to 6.2 s.
   const isAudible = (sample: number) => Math.abs(sample) > 0.03

@@ -82,6 +82,14 @@ export function useRecordingAudio(
   // A render needs the analysis too, so after one succeeds the waveform can load.
   if (source.error && enhancedAudio && !reloadsAnalysis) setReloadsAnalysis(true)
 
+  // Sync replaces a missing original under a new path. Encoding changes the path too, so it is
+  // not part of `sourceKey`: that would interrupt playback.
+  const [lastOriginalPath, setLastOriginalPath] = useState(recording.originalPath)
+  if (recording.originalPath !== lastOriginalPath) {
+    setLastOriginalPath(recording.originalPath)
+    if (original.error) setAttemptCount(attemptCount + 1)
+  }
+
   // The system can purge a cache file while it is leased.
   useEffect(
     () =>

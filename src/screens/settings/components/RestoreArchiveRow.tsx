@@ -14,10 +14,16 @@ export function RestoreArchiveRow(): ReactElement {
   const { fraction, runTask, cancelTask } = useCancellableTask()
   const [text, setText] = useState<DialogText | null>(null)
 
-  function describeOutcome({ addedRecordingCount: count, skippedCount }: RestoreOutcome): string {
-    const addedText = count > 0 ? t('restore.added', { count }) : t('restore.nothingAdded')
-    if (skippedCount === 0) return addedText
-    return `${addedText} ${t('restore.skipped', { count: skippedCount })}`
+  function describeOutcome(outcome: RestoreOutcome): string {
+    const { addedRecordingCount, repairedRecordingCount, skippedCount } = outcome
+    return [
+      addedRecordingCount + repairedRecordingCount === 0 && t('restore.nothingAdded'),
+      addedRecordingCount > 0 && t('restore.added', { count: addedRecordingCount }),
+      repairedRecordingCount > 0 && t('restore.repaired', { count: repairedRecordingCount }),
+      skippedCount > 0 && t('restore.skipped', { count: skippedCount }),
+    ]
+      .filter(Boolean)
+      .join(' ')
   }
 
   function showResult(title: string, message: string): void {
