@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { generateSyllables } from '@dev/fakes/generatedAudio'
 import { addTestRecording } from '@dev/testing/testRecordings'
+import { getButton, goBack } from './steps/controls'
 import {
   cutRange,
   openEditor,
@@ -16,7 +17,6 @@ import { searchFor, selectRecordings } from './steps/library'
 import { getPositionSeconds, measureLoudnessDifference, waitForEnhanced } from './steps/playback'
 import {
   expectPaywall,
-  getButton,
   openProfileEditor,
   openProfiles,
   recordSentence,
@@ -31,7 +31,7 @@ import {
   stopRecording,
   waitForRecording,
 } from './steps/recorder'
-import { deleteAllData, expectSyncStates, goBack, openSettings, turnSyncOn } from './steps/settings'
+import { deleteAllData, expectSyncStates, openSettings, turnSyncOn } from './steps/settings'
 import {
   FIRST_LINE,
   measureSentenceOffsetMs,

@@ -77,5 +77,3 @@ export function importProfileText(app: AppDriver, text: string) {
   }
   return app.pickFiles(getButton(app.page, 'Import profile'), [file])
 }
-
-export { getButton }

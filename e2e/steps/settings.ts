@@ -38,5 +38,3 @@ export async function deleteAllData(page: Page) {
   await getButton(page, 'Delete all').click()
   await expect(page.getByText('No recordings yet')).toBeVisible()
 }
-
-export { goBack }
