@@ -106,7 +106,7 @@ export interface Clip {
 /**
  * The C++ engine. Paths are absolute. Every call runs off the JS thread, in memory that does not
  * grow with duration, and rejects with a `ServiceError`. A call that fails or is cancelled leaves
- * no file at `outputPath`; one that resolves has flushed it.
+ * no file at `outputPath`; one that resolves has flushed it, unless it is headerless PCM.
  */
 export interface AudioProcessor {
   /** Identifies a file by its content, without decoding all of it. */

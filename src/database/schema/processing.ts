@@ -16,6 +16,8 @@ export const processingSchema: string[] = [
     kind TEXT NOT NULL,
     size_bytes INTEGER NOT NULL,
     last_used_at INTEGER NOT NULL,
+    -- 0 until the file is on the storage medium. A launch drops such an entry.
+    is_flushed INTEGER NOT NULL DEFAULT 0,
     inputs TEXT NOT NULL,
     metadata TEXT NOT NULL
   )`,

@@ -7,6 +7,7 @@ import { insertRecordingRow } from '@dev/testing/insertRecordingRows'
 import { listCacheFiles } from '@dev/testing/storedFiles'
 import type { CacheRequest } from './audioCache'
 import { CACHE_LIMIT_BYTES, clearCache } from './cacheSpace'
+import { flushCacheEntries } from './flushCacheEntries'
 
 async function createCacheApp() {
   let timeMs = 0
@@ -113,6 +114,23 @@ describe('the audio cache', () => {
     await expect(readEntryPath(app, { build })).rejects.toThrow('The build failed')
 
     expect(listCacheFiles(app)).toEqual([])
+  })
+
+  it('drops an entry at launch that was never flushed', async () => {
+    const app = await createCacheApp()
+    const path = await readEntryPath(app)
+
+    await relaunchTestApp(app)
+
+    expect(existsSync(path)).toBe(false)
+  })
+
+  it('keeps a flushed entry across a launch', async () => {
+    const app = await createCacheApp()
+    const path = await readEntryPath(app)
+    await flushCacheEntries(app)
+
+    expect(await readEntryPath(await relaunchTestApp(app))).toBe(path)
   })
 
   it('deletes an unfinished file at launch', async () => {

@@ -1,3 +1,4 @@
+import { flushCacheEntries } from '@/features/cache/flushCacheEntries'
 import { retryAfterPurge } from '@/features/cache/retryAfterPurge'
 import type { Job } from '@/features/jobs/job'
 import { enhanceErrorCodeSchema, type Recording } from '@/features/recordings/recording'
@@ -46,6 +47,7 @@ export async function runRenderJob(core: AppCore, job: Job, options: TaskOptions
     throw error
   }
   await writeEnhanceState(core, job, 'ready')
+  await flushCacheEntries(core)
 }
 
 export function abandonRenderJob(core: AppCore, job: Job): Promise<void> {

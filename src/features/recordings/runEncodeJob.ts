@@ -32,10 +32,9 @@ async function replaceCapture(
   await runInTemporaryDirectory(fileSystem, async (directory) => {
     const outputPath = `${directory}/original.m4a`
     await audioProcessor.encodeOriginal({ source, outputPath, codec, bitRate, tags: {} }, options)
-    await cacheDecodedPcm(core, recording, source, async (cachePath) => {
-      await fileSystem.copyFile(capturePath, cachePath)
-      await fileSystem.flushFile(cachePath)
-    })
+    await cacheDecodedPcm(core, recording, source, (cachePath) =>
+      fileSystem.copyFile(capturePath, cachePath)
+    )
     const originalPath = createOriginalPath('m4a')
     const statement = {
       sql: `UPDATE recordings

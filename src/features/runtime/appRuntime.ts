@@ -1,5 +1,6 @@
 import { createPurchaseManager, type PurchaseManager } from '@/features/billing/purchaseManager'
 import { deleteUnfinishedCacheFiles } from '@/features/cache/cacheSpace'
+import { DROP_UNFLUSHED_ENTRIES, flushCacheEntries } from '@/features/cache/flushCacheEntries'
 import { finishDataDeletion } from '@/features/data-deletion/deleteAllData'
 import { RESET_INTERRUPTED_RENDERS } from '@/features/enhancement/renderRequests'
 import { abandonRenderJob, runRenderJob } from '@/features/enhancement/runRenderJob'
@@ -34,7 +35,11 @@ export interface AppRuntime extends AppCore {
 async function recoverStorage(core: AppCore): Promise<void> {
   await deleteTemporaryFiles(core.fileSystem)
   await deleteUnfinishedCacheFiles(core)
-  await core.database.executeBatch([RELEASE_STAGED_ORIGINALS, RESET_INTERRUPTED_RENDERS])
+  await core.database.executeBatch([
+    RELEASE_STAGED_ORIGINALS,
+    RESET_INTERRUPTED_RENDERS,
+    DROP_UNFLUSHED_ENTRIES,
+  ])
   await ensureDefaultProfile(core)
   await finishDataDeletion(core).catch(logError)
 }
@@ -71,14 +76,15 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
     },
   })
   const stopSpeechRetries = retrySpeechJobsOnForeground(core)
-  // The user may have freed space while away. Purging also retries the jobs that wait for it.
-  const stopPurging = core.appLifecycle.subscribeToForeground((isInForeground) => {
+  const stopMaintenance = core.appLifecycle.subscribeToForeground((isInForeground) => {
+    // The user may have freed space while away. Purging also retries the jobs that wait for it.
     if (isInForeground) purgeExpiredRecordings(core).catch(logError)
+    else flushCacheEntries(core).catch(logError)
   })
 
   async function stop(): Promise<void> {
     stopSpeechRetries()
-    stopPurging()
+    stopMaintenance()
     core.jobQueue.pauseJobs()
     await Promise.all([
       recorder.stop(),
