@@ -67,6 +67,19 @@ export default defineConfig(
     files: ['**/*.{js,mjs}'],
     rules: { 'no-undef': 'off', '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['src/{features,screens,platform}/**'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':function CallExpression[callee.object.name="z"]',
+          message: 'Declare a schema at module level: building one allocates tens of kilobytes.',
+        },
+      ],
+    },
+  },
   restrictImports(['src/**'], [deviceLibraries, platform, devCode]),
   restrictImports(['src/features/**'], [deviceLibraries, platform, devCode, screens]),
   restrictImports(

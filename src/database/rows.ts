@@ -3,6 +3,8 @@ import type { Database, SqlValue } from '@/services/database'
 
 export const booleanColumn = z.number().transform((value) => value !== 0)
 
+export const idRowSchema = z.object({ id: z.string() })
+
 export function jsonColumn<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>> {
   return z
     .string()
@@ -53,20 +55,19 @@ export async function queryOneRow<Schema extends z.ZodType>(
   return row ?? null
 }
 
+const numberRowSchema = z.record(z.string(), z.number().nullable())
+
 /** Returns the first column of the first row, such as a count or a sum; 0 for null or no row. */
 export async function queryNumber(
   database: Database,
   sql: string,
   parameters?: SqlValue[]
 ): Promise<number> {
-  const row = await queryOneRow(
-    database,
-    z.record(z.string(), z.number().nullable()),
-    sql,
-    parameters
-  )
+  const row = await queryOneRow(database, numberRowSchema, sql, parameters)
   return Object.values(row ?? {})[0] ?? 0
 }
+
+const listRowSchema = z.object({ list: z.string() })
 
 /** Returns the text column `value` of `sql`, with no work on the JS thread for each row. */
 export async function queryStrings(
@@ -76,7 +77,7 @@ export async function queryStrings(
 ): Promise<string[]> {
   const row = await queryOneRow(
     database,
-    z.object({ list: z.string() }),
+    listRowSchema,
     `SELECT json_group_array(value) AS list FROM (${sql})`,
     parameters
   )

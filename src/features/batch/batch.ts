@@ -53,11 +53,13 @@ const BATCH_ITEMS = `
 
 const RUNNING_STATUSES = "('waiting', 'rendering')"
 
+const statusCountSchema = z.object({ status: itemStatusSchema, itemCount: z.number() })
+
 /** Returns null when there is no batch. */
 export async function findBatch(database: Database): Promise<Batch | null> {
   const rows = await queryRows(
     database,
-    z.object({ status: itemStatusSchema, itemCount: z.number() }),
+    statusCountSchema,
     `SELECT status, count(*) AS itemCount FROM (${BATCH_ITEMS}) GROUP BY status`
   )
   if (rows.length === 0) return null

@@ -39,6 +39,8 @@ export interface AudioCache {
   ): Promise<Lease<CacheEntry<Metadata>>>
 }
 
+const entryRowSchema = z.object({ path: z.string(), metadata: jsonColumn(z.unknown()) })
+
 export function createAudioCache(storage: CacheStorage, clock: Clock): AudioCache {
   const { database, fileSystem, fileCollector } = storage
   const runSharedTask = createSharedTasks()
@@ -49,11 +51,12 @@ export function createAudioCache(storage: CacheStorage, clock: Clock): AudioCach
   ): Promise<CacheEntry<Metadata> | null> {
     const [row] = await queryValidRows(
       database,
-      z.object({ path: z.string(), metadata: jsonColumn(request.metadataSchema) }),
+      entryRowSchema,
       'SELECT path, metadata FROM cache_entries WHERE recording_id = ? AND kind = ? AND inputs = ?',
       [request.recordingId, request.kind, request.inputs]
     )
-    if (!row) return null
+    const metadata = request.metadataSchema.safeParse(row?.metadata)
+    if (!row || !metadata.success) return null
     const path = leasePath(row.path)
     if (!(await fileSystem.hasFile(path))) return null
 
@@ -66,7 +69,7 @@ export function createAudioCache(storage: CacheStorage, clock: Clock): AudioCach
         },
       ])
       .catch(() => undefined)
-    return { path, metadata: row.metadata }
+    return { path, metadata: metadata.data }
   }
 
   async function buildEntry<Metadata>(

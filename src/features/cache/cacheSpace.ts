@@ -17,6 +17,8 @@ export const CACHE_LIMIT_BYTES = 2 * 1024 ** 3
 /** Processing leaves this much free, so that the database can still be written. */
 const RESERVED_SPACE_BYTES = 50 * 1000 ** 2
 
+const entrySizeSchema = z.object({ path: z.string(), size_bytes: z.number() })
+
 export function getCacheSizeBytes({ database }: CacheStorage): Promise<number> {
   return queryNumber(database, 'SELECT sum(size_bytes) FROM cache_entries')
 }
@@ -34,7 +36,7 @@ export async function evictCacheEntries(
   const { database, fileSystem, fileCollector } = storage
   const entries = await queryValidRows(
     database,
-    z.object({ path: z.string(), size_bytes: z.number() }),
+    entrySizeSchema,
     `SELECT path, size_bytes FROM cache_entries WHERE recording_id IS NOT ?
      ORDER BY last_used_at, rowid`,
     [keptRecordingId]

@@ -44,13 +44,15 @@ export async function listCollections(database: Database): Promise<Collection[]>
   return collections.sort((first, second) => collator.compare(first.name, second.name))
 }
 
+const recordingCountSchema = z.object({ id: z.string(), count: z.number() })
+
 /** Returns the number of recordings in each collection that has any, without Recently Deleted. */
 export async function countRecordingsByCollection(
   database: Database
 ): Promise<Map<string, number>> {
   const rows = await queryValidRows(
     database,
-    z.object({ id: z.string(), count: z.number() }),
+    recordingCountSchema,
     `SELECT id, count(*) AS count FROM (
        SELECT project_id AS id FROM recordings WHERE deleted_at IS NULL
        UNION ALL SELECT folder_id FROM recordings WHERE deleted_at IS NULL

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { booleanColumn, jsonColumn, queryOneRow } from '@/database/rows'
+import { idRowSchema, booleanColumn, jsonColumn, queryOneRow } from '@/database/rows'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { editOperationSchema } from '@/features/timeline/editOperation'
 import { i18n } from '@/i18n'
@@ -89,7 +89,7 @@ export async function readRecording(database: Database, recordingId: string): Pr
 export async function findLatestRecordingId(database: Database): Promise<string | null> {
   const row = await queryOneRow(
     database,
-    z.object({ id: z.string() }),
+    idRowSchema,
     'SELECT id FROM recordings WHERE deleted_at IS NULL ORDER BY created_at DESC LIMIT 1'
   )
   return row?.id ?? null

@@ -31,6 +31,11 @@ const documentSchema = z.object({
   edits: jsonColumn(z.array(editOperationSchema)).catch([]),
 })
 
+const segmentWordsSchema = z.object({
+  segment_index: z.number(),
+  words: jsonColumn(segmentSchema.shape.words),
+})
+
 function findPhraseOffsets(transcript: string, phrase: string): number[] {
   const offsets: number[] = []
   let offset = transcript.indexOf(phrase)
@@ -55,7 +60,7 @@ async function readWordsBySegment(
 ): Promise<Map<number, TranscriptWord[]>> {
   const rows = await queryValidRows(
     database,
-    z.object({ segment_index: z.number(), words: jsonColumn(segmentSchema.shape.words) }),
+    segmentWordsSchema,
     `SELECT segment_index, words FROM transcript_segments
      WHERE recording_id = ? AND segment_index IN ${JSON_LIST}`,
     [recordingId, JSON.stringify(segmentIndexes)]

@@ -28,11 +28,13 @@ const staleDocumentSchema = z.object({
   tags: z.string().catch(''),
 })
 
+const segmentTextSchema = z.object({ text: z.string().catch('') })
+
 /** Returns each segment's words, separated by spaces, so that every token belongs to one word. */
 async function readSegmentTexts(database: Database, recordingId: string): Promise<string[]> {
   const rows = await queryRows(
     database,
-    z.object({ text: z.string().catch('') }),
+    segmentTextSchema,
     `SELECT (SELECT group_concat(atom, ' ') FROM json_tree(iif(json_valid(words), words, '[]')) WHERE key = 'text') AS text
      FROM transcript_segments WHERE recording_id = ? ORDER BY segment_index`,
     [recordingId]

@@ -1,5 +1,4 @@
-import { z } from 'zod'
-import { JSON_LIST, queryRows } from '@/database/rows'
+import { idRowSchema, JSON_LIST, queryRows } from '@/database/rows'
 import { UserFacingError } from '@/features/errors/userFacingError'
 import { buildFilterCondition, type LibraryFilter } from '@/features/library/libraryFilter'
 import { NEWEST_FIRST, queryLibraryItems, type LibraryItem } from '@/features/library/libraryItems'
@@ -47,7 +46,7 @@ export async function searchLibrary(
   const condition = buildFilterCondition(filter)
   const matches = await queryRows(
     database,
-    z.object({ id: z.string() }),
+    idRowSchema,
     `SELECT recordings.id FROM search_index
      CROSS JOIN search_documents ON search_documents.id = search_index.rowid
      CROSS JOIN recordings ON recordings.id = search_documents.recording_id

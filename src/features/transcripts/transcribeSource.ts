@@ -13,6 +13,8 @@ import { segmentSchema, type TranscriptSegment } from './transcript'
 /** 16 kHz, 16-bit. */
 const RECOGNITION_BYTES_PER_MS = 32
 
+const savedChunkSchema = z.object({ segments: jsonColumn(z.array(segmentSchema)) })
+
 /** Returns the segments that an interrupted job saved for `chunk`, if any. */
 async function findSavedSegments(
   core: AppCore,
@@ -20,7 +22,7 @@ async function findSavedSegments(
 ): Promise<TranscriptSegment[] | undefined> {
   const [row] = await queryValidRows(
     core.database,
-    z.object({ segments: jsonColumn(z.array(segmentSchema)) }),
+    savedChunkSchema,
     `SELECT segments FROM transcription_chunks
      WHERE recording_id = ? AND language_tag = ? AND start_ms = ? AND end_ms = ?`,
     chunkKey

@@ -41,6 +41,8 @@ export const segmentSchema = z.object({
 })
 const segmentRowSchema = segmentSchema.extend({ words: jsonColumn(segmentSchema.shape.words) })
 
+const transcriptRowSchema = z.object({ languageTag: z.string(), hasCorrections: booleanColumn })
+
 export const chapterSchema = z.object({ startMs: z.number(), title: z.string() })
 
 export function listSegments(
@@ -63,7 +65,7 @@ export async function findTranscript(
 ): Promise<Transcript | null> {
   const [row] = await queryValidRows(
     database,
-    z.object({ languageTag: z.string(), hasCorrections: booleanColumn }),
+    transcriptRowSchema,
     `SELECT language_tag AS languageTag, has_corrections AS hasCorrections
      FROM transcripts WHERE recording_id = ?`,
     [recordingId]
