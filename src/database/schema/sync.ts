@@ -55,14 +55,20 @@ function buildTableTriggers(
   ]
 }
 
+/** `fieldSql` names the field of the recording whose id `row` holds. */
+function buildChildTrigger(name: string, event: string, row: string, fieldSql: string): string {
+  return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
+    UPDATE sync_items SET versions = ${buildVersionPatch(fieldSql)}, ${QUEUE_UPLOAD}
+    WHERE id = ${row}.recording_id AND EXISTS (SELECT 1 FROM recordings WHERE id = ${row}.recording_id);
+  END`
+}
+
 /** Tracks the rows of `table` as the field of their recording that `buildFieldSql` names. */
 function buildChildTriggers(table: string, buildFieldSql: (row: string) => string): string[] {
   return ['INSERT', 'UPDATE', 'DELETE'].map((event) => {
     const row = event === 'DELETE' ? 'old' : 'new'
-    return `CREATE TRIGGER track_${table}_${event.toLowerCase()} AFTER ${event} ON ${table} BEGIN
-      UPDATE sync_items SET versions = ${buildVersionPatch(buildFieldSql(row))}, ${QUEUE_UPLOAD}
-      WHERE id = ${row}.recording_id AND EXISTS (SELECT 1 FROM recordings WHERE id = ${row}.recording_id);
-    END`
+    const name = `track_${table}_${event.toLowerCase()}`
+    return buildChildTrigger(name, `${event} ON ${table}`, row, buildFieldSql(row))
   })
 }
 
@@ -176,5 +182,19 @@ export const syncSchema: string[] = [
   ...buildChildTriggers('markers', (row) => `'marker:' || ${row}.id`),
   ...buildChildTriggers('transcripts', () => "'transcript'"),
   ...buildChildTriggers('transcript_segments', () => "'transcript'"),
+  // The version of 'transcription' identifies one result of the recogniser. Corrections keep it.
+  buildChildTrigger('track_first_transcription', 'INSERT ON transcripts', 'new', "'transcription'"),
+  buildChildTrigger(
+    'track_next_transcription',
+    'UPDATE OF language_tag ON transcripts',
+    'new',
+    "'transcription'"
+  ),
+  buildChildTrigger(
+    'track_corrected_segment',
+    'UPDATE ON transcript_segments',
+    'new',
+    "'segment:' || new.segment_index"
+  ),
   ...buildChildTriggers('chapters', () => "'chapters'"),
 ]

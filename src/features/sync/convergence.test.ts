@@ -19,6 +19,7 @@ import {
   restoreRecordings,
 } from '@/features/recordings/recentlyDeleted'
 import { renameRecording } from '@/features/recordings/updateRecording'
+import { buildSaveTranscriptStatements, buildSegment } from '@/features/transcripts/transcript'
 import { ServiceError } from '@/services/serviceError'
 import { createId } from '@/utils/createId'
 
@@ -57,7 +58,20 @@ const ACTIONS: Record<string, (step: Step) => Promise<unknown>> = {
   mark: ({ phone, recordingId, seed }) =>
     addMarker(phone.database, recordingId, { atMs: seed, label: '' }),
   unmark: (step) => runSql(step, 'DELETE FROM markers WHERE recording_id = ?', step.recordingId),
-  correct: (step) => runSql(step, 'UPDATE transcript_segments SET text = ?', `Text ${step.seed}`),
+  correct: (step) =>
+    runSql(
+      step,
+      'UPDATE transcript_segments SET text = ? WHERE segment_index = ?',
+      `Text ${step.seed}`,
+      step.seed % 2
+    ),
+  transcribe({ phone, recordingId, seed }) {
+    const segment = buildSegment([{ text: `Word${seed}`, startMs: 0, endMs: 500 }], 1)
+    const segments = Array.from({ length: seed % 3 }, () => segment)
+    return phone.database.executeBatch(
+      buildSaveTranscriptStatements(recordingId, { languageTag: 'en-US', segments })
+    )
+  },
   delete: ({ phone, recordingId }) => deleteRecordings(phone, [recordingId]),
   restore: ({ phone, recordingId }) => restoreRecordings(phone, [recordingId]),
   async purge({ phone, recordingId, purgedIds }) {

@@ -9,32 +9,11 @@ import {
   type LiveItem,
   type RecordingItem,
 } from './libraryItem'
+import { mergeFields } from './mergeFields'
+import { mergeTranscripts } from './mergeTranscripts'
 
 /** Leaves room in a copy's title for the words that mark it. */
 const MAX_COPIED_TITLE_LENGTH = MAX_TITLE_LENGTH - 40
-
-/** Any total order makes the phones agree. A value beats its absence. */
-function breakTie<Value>(first: Value, second: Value): Value {
-  if (first === second || first == null || second == null) return first ?? second
-  return JSON.stringify(first) >= JSON.stringify(second) ? first : second
-}
-
-/** Takes each field from the item that changed it last. `prefix` starts its key in `versions`. */
-function mergeFields<Item extends LiveItem, Fields extends object>(
-  local: Item,
-  remote: Item,
-  getFields: (item: Item) => Fields,
-  prefix = ''
-): Fields {
-  const localFields = getFields(local) as Record<string, unknown>
-  const remoteFields = getFields(remote) as Record<string, unknown>
-  const entries = Object.keys({ ...localFields, ...remoteFields }).map((name) => {
-    const lead = (local.versions[prefix + name] ?? 0) - (remote.versions[prefix + name] ?? 0)
-    if (lead === 0) return [name, breakTie(localFields[name], remoteFields[name])]
-    return [name, lead > 0 ? localFields[name] : remoteFields[name]]
-  })
-  return Object.fromEntries(entries.filter(([, value]) => value !== undefined))
-}
 
 function mergeLiveItems<Item extends LiveItem>(local: Item, remote: Item): Item {
   const versions = { ...local.versions }
@@ -62,7 +41,7 @@ export function mergeItems(local: LibraryItem, remote: LibraryItem): LibraryItem
   if (local.kind !== 'recording' || remote.kind !== 'recording')
     return mergeLiveItems(local, remote)
   return {
-    ...mergeLiveItems(local, remote),
+    ...mergeTranscripts(local, remote, mergeLiveItems(local, remote)),
     tags: sortKeys(mergeFields(local, remote, (item) => item.tags, 'tag:')),
     markers: sortKeys(mergeFields(local, remote, (item) => item.markers, 'marker:')),
   }
