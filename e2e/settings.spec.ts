@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs'
+import { join } from 'node:path'
 import { uploadFromOtherPhone } from './steps/cloud'
 import { getButton, goBack } from './steps/controls'
 import { getRecordingRow } from './steps/library'
@@ -9,7 +11,14 @@ import {
   openSettings,
   turnSyncOn,
 } from './steps/settings'
+import type { AppDriver } from './support/AppDriver'
 import { expect, test } from './support/fixtures'
+
+/** An export deletes its staging directory, which holds the manifest, when it ends. */
+function hasStagedManifest(app: AppDriver) {
+  const paths = readdirSync(join(app.rootDirectory, 'cache'), { recursive: true, encoding: 'utf8' })
+  return paths.some((path) => path.endsWith('manifest.json'))
+}
 
 test('keeps the chosen quality after a relaunch', async ({ app, page }) => {
   await app.launch()
@@ -84,6 +93,47 @@ test('restores the exported archive after deleting all data', async ({ app, page
 
   await expect(page.getByText(`${recordings.length} recordings were added.`)).toBeVisible()
   expect(await listRecordings()).toEqual(recordings)
+})
+
+test('shares an archive that finishes behind another screen, on return', async ({ app, page }) => {
+  const resumeCall = await app.holdHostCall('createArchive')
+  await app.launch({ seedsSampleLibrary: true })
+  await openSettings(page)
+  await getSettingsRow(page, 'Export all data').click()
+  await expect(() => expect(hasStagedManifest(app)).toBe(true)).toPass()
+  await app.openLink('tonewell://profiles')
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0)
+
+  resumeCall()
+  await expect(() => expect(hasStagedManifest(app)).toBe(false)).toPass()
+  await goBack(page)
+
+  expect(await app.takeSharedFiles()).toMatchObject([{ mimeType: 'application/zip' }])
+})
+
+test('keeps the text of a prompt that another screen covers', async ({ app, page }) => {
+  await app.launch()
+  await openSettings(page)
+  await getSettingsRow(page, 'Delete all data').click()
+  await page.getByRole('textbox').fill('DEL')
+
+  await app.openLink('tonewell://profiles')
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0)
+  await goBack(page)
+
+  await expect(page.getByRole('textbox')).toHaveValue('DEL')
+})
+
+test('empties a prompt that is cancelled and opened again', async ({ app, page }) => {
+  await app.launch()
+  await openSettings(page)
+  await getSettingsRow(page, 'Delete all data').click()
+  await page.getByRole('textbox').fill('DEL')
+
+  await getButton(page, 'Cancel').click()
+  await getSettingsRow(page, 'Delete all data').click()
+
+  await expect(page.getByRole('textbox')).toHaveValue('')
 })
 
 test('clears the cache', async ({ app, page }) => {

@@ -57,6 +57,20 @@ export class AppDriver {
     return this.page.evaluate((link) => window.preview!.openLink(link), url)
   }
 
+  /** Call it before `launch`. Calls to the host's `methodName` wait for the returned function. */
+  async holdHostCall(methodName: string) {
+    let resumeCalls = () => {}
+    const resumption = new Promise<void>((resolve) => (resumeCalls = resolve))
+    await this.page.routeWebSocket(/./, (socket) => {
+      const server = socket.connectToServer()
+      socket.onMessage(async (message) => {
+        if (message.includes(methodName)) await resumption
+        server.send(message)
+      })
+    })
+    return resumeCalls
+  }
+
   /** Presses a button of the system alert. */
   answerAlert(buttonName: string) {
     const alert = this.page.getByRole('alertdialog')

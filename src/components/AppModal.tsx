@@ -1,5 +1,12 @@
 import { useIsFocused } from '@react-navigation/native'
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react'
 import { Modal, Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import type { SharedValue } from 'react-native-reanimated'
@@ -12,7 +19,8 @@ export interface ModalControlProps {
   onClose: () => void
   /**
    * Called once the modal has left the screen. iOS presents one view controller at a time, so
-   * another modal, an alert, a share sheet or a modal screen must not open before this.
+   * another modal, an alert, a share sheet or a modal screen must not open before this. A modal that
+   * closes while another screen is in front calls it when its own screen returns.
    */
   onDismissed?: () => void
 }
@@ -36,17 +44,34 @@ export function AppModal({
 }: AppModalProps): ReactElement {
   const { motionDurationMs } = useTheme()
   // A link or a system control can open a screen at any time, and a modal would cover that screen.
-  const isVisible = useIsFocused() && isRequested
+  const isFocused = useIsFocused()
+  const isVisible = isFocused && isRequested
   const progress = useAnimatedNumber(isVisible ? 1 : 0, 0)
   const [presented, setPresented] = useState<Pick<AppModalProps, 'renderContent'> | null>(null)
   if (isVisible && presented?.renderContent !== renderContent) setPresented({ renderContent })
   const isPresented = presented !== null
 
+  const isDismissalDeferredRef = useRef(false)
+
+  function handleDismiss(): void {
+    isDismissalDeferredRef.current = isRequested && !isFocused
+    if (!isDismissalDeferredRef.current) onDismissed?.()
+  }
+
+  const finishDeferredDismissal = useEffectEvent(() => {
+    if (isDismissalDeferredRef.current && !isRequested) onDismissed?.()
+    isDismissalDeferredRef.current = false
+  })
+
+  useEffect(() => {
+    if (isFocused) finishDeferredDismissal()
+  }, [isFocused])
+
   const finishTransition = useEffectEvent(() => {
     if (isVisible) return onPresented?.()
     setPresented(null)
     // Android has no dismiss event, and can present the next window at once.
-    if (Platform.OS === 'android') onDismissed?.()
+    if (Platform.OS === 'android') handleDismiss()
   })
 
   useEffect(() => {
@@ -64,7 +89,7 @@ export function AppModal({
       aria-label={label}
       visible={isPresented}
       onRequestClose={onClose}
-      onDismiss={onDismissed}
+      onDismiss={handleDismiss}
     >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView

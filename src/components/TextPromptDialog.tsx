@@ -30,6 +30,9 @@ interface PromptProps {
 interface PromptBodyProps extends PromptProps {
   inputRef: RefObject<TextInput | null>
   progress: SharedValue<number>
+  /** Null until the user types. */
+  typedText: string | null
+  onChangeText: (text: string) => void
 }
 
 function PromptBody({
@@ -44,11 +47,13 @@ function PromptBody({
   describeError,
   inputProps,
   inputRef,
+  typedText,
+  onChangeText,
   children,
   ...dialogProps
 }: PromptBodyProps): ReactElement {
   const { t } = useTranslation()
-  const [text, setText] = useState(initialValue)
+  const text = typedText ?? initialValue
   const [error, setError] = useState<string | null>(null)
   const [isSubmitting, setIsSubmitting] = useState(false)
 
@@ -95,7 +100,7 @@ function PromptBody({
         selectTextOnFocus={!inputProps?.multiline}
         {...inputProps}
         onChangeText={(nextText) => {
-          setText(nextText)
+          onChangeText(nextText)
           setError(null)
         }}
         onSubmitEditing={submitText}
@@ -112,6 +117,10 @@ export function TextPromptDialog({
   ...promptProps
 }: PromptProps & ModalControlProps): ReactElement {
   const inputRef = useRef<TextInput>(null)
+  // Held here, because the modal unmounts its content while another screen is in front.
+  const [typedText, setTypedText] = useState<string | null>(null)
+  if (!isVisible && typedText !== null) setTypedText(null)
+
   return (
     <AppModal
       isVisible={isVisible}
@@ -121,7 +130,13 @@ export function TextPromptDialog({
       onPresented={() => inputRef.current?.focus()}
       onDismissed={onDismissed}
       renderContent={(progress) => (
-        <PromptBody {...promptProps} inputRef={inputRef} progress={progress} />
+        <PromptBody
+          {...promptProps}
+          inputRef={inputRef}
+          progress={progress}
+          typedText={typedText}
+          onChangeText={setTypedText}
+        />
       )}
     />
   )
