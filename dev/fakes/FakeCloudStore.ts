@@ -49,12 +49,16 @@ export class FakeCloudStore implements CloudStore {
     this.knownNames.add(name)
   }
 
-  async getObject(name: string, signal?: AbortSignal): Promise<Uint8Array | null> {
+  async getObject(
+    name: string,
+    signal?: AbortSignal,
+    buffer?: ArrayBuffer
+  ): Promise<Uint8Array | null> {
     await this.simulateConnection(signal)
     const { fileSystem } = this.environment
     const path = this.resolvePath(name)
     try {
-      return await fileSystem.readBytes(path, 0, await fileSystem.getFileSize(path))
+      return await fileSystem.readBytes(path, 0, await fileSystem.getFileSize(path), buffer)
     } catch (error) {
       if (hasErrorCode(error, 'file-not-found')) return null
       throw error

@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import type { DirectoryEntry, FileSystem } from '@/services/fileSystem'
 import { rethrowAsServiceError } from '@/services/translateNativeError'
+import { allocateBytes } from '@/utils/allocateBytes'
 
 async function runWithFile<Result>(
   path: string,
@@ -36,15 +37,10 @@ async function hashFile(path: string): Promise<string> {
   return hash.digest('hex')
 }
 
-function readBytes(path: string, offsetBytes: number, byteCount: number): Promise<Uint8Array> {
+function readInto(path: string, offsetBytes: number, bytes: Uint8Array): Promise<Uint8Array> {
   return runWithFile(path, async (file) => {
-    const { buffer, bytesRead } = await file.read(
-      new Uint8Array(byteCount),
-      0,
-      byteCount,
-      offsetBytes
-    )
-    return buffer.subarray(0, bytesRead)
+    const { bytesRead } = await file.read(bytes, 0, bytes.length, offsetBytes)
+    return bytes.subarray(0, bytesRead)
   })
 }
 
@@ -76,8 +72,8 @@ export function createHostFileSystem(rootDirectory: string): FileSystem {
     hashFile: (path) => hashFile(path).catch(rethrowAsServiceError),
     readText: (path) => fs.readFile(path, 'utf8').catch(rethrowAsServiceError),
     writeText: (path, text) => fs.writeFile(path, text).catch(rethrowAsServiceError),
-    readBytes: (path, offsetBytes, byteCount) =>
-      readBytes(path, offsetBytes, byteCount).catch(rethrowAsServiceError),
+    readBytes: (path, offsetBytes, byteCount, buffer) =>
+      readInto(path, offsetBytes, allocateBytes(byteCount, buffer)).catch(rethrowAsServiceError),
     appendBytes: (path, bytes) => fs.appendFile(path, bytes).catch(rethrowAsServiceError),
   }
 }

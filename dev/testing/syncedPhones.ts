@@ -39,8 +39,8 @@ export async function createTestPhone(
       listObjects: () => runCall({ method: 'listObjects', name: '' }, () => store.listObjects()),
       putObject: (name, bytes, signal) =>
         runCall({ method: 'putObject', name }, () => store.putObject(name, bytes, signal)),
-      getObject: (name, signal) =>
-        runCall({ method: 'getObject', name }, () => store.getObject(name, signal)),
+      getObject: (name, signal, buffer) =>
+        runCall({ method: 'getObject', name }, () => store.getObject(name, signal, buffer)),
       deleteObject: (name) =>
         runCall({ method: 'deleteObject', name }, () => store.deleteObject(name)),
     })

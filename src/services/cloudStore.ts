@@ -11,10 +11,10 @@ export interface CloudStore {
   openAccount(purpose: 'sign-in' | 'manage-storage'): Promise<void>
   /** Names the objects that the provider holds. Another phone's objects can appear late. */
   listObjects(): Promise<string[]>
-  /** Creates or replaces an object, and resolves only once the provider has all of it. */
+  /** Creates or replaces an object, and resolves only once the provider has all of it. The caller then reuses `bytes`. */
   putObject(name: string, bytes: Uint8Array, signal?: AbortSignal): Promise<void>
-  /** Resolves to null for a missing object. */
-  getObject(name: string, signal?: AbortSignal): Promise<Uint8Array | null>
+  /** Resolves to null for a missing object. May return a view of `buffer`. */
+  getObject(name: string, signal?: AbortSignal, buffer?: ArrayBuffer): Promise<Uint8Array | null>
   /** Accepts a missing object. */
   deleteObject(name: string): Promise<void>
 }

@@ -1,7 +1,16 @@
-import type { Cipher, CipherParameters } from './cryptography'
+import { allocateBytes } from '@/utils/allocateBytes'
+import {
+  NONCE_SIZE_BYTES,
+  TAG_SIZE_BYTES,
+  type Cipher,
+  type CipherParameters,
+} from './cryptography'
 
-const NONCE_SIZE_BYTES = 12
-const TAG_SIZE_BYTES = 16
+/**
+ * Each call of `update` allocates its result, and Hermes keeps any buffer that is alive during a
+ * minor collection until the next full one. Small slices bound that garbage.
+ */
+const SLICE_SIZE_BYTES = 32 * 1024
 
 interface GcmStream<Bytes> {
   setAAD(associatedData: Bytes): unknown
@@ -25,7 +34,19 @@ export interface NodeStyleCrypto<Bytes extends Uint8Array> {
 
 /** Holds the sealed format once, for the phones and for the host. */
 export function createAesCipher<Bytes extends Uint8Array>(crypto: NodeStyleCrypto<Bytes>): Cipher {
-  function decrypt(sealedBytes: Uint8Array, parameters: CipherParameters): Bytes | null {
+  /** GCM is a stream mode: each call of `update` returns as many bytes as it takes. */
+  function transformBytes(stream: GcmStream<Bytes>, input: Uint8Array, output: Uint8Array): void {
+    for (let offset = 0; offset < input.length; offset += SLICE_SIZE_BYTES) {
+      const slice = input.subarray(offset, offset + SLICE_SIZE_BYTES)
+      output.set(stream.update(crypto.wrapBytes(slice)), offset)
+    }
+  }
+
+  function decrypt(
+    sealedBytes: Uint8Array,
+    parameters: CipherParameters,
+    buffer?: ArrayBuffer
+  ): Bytes | null {
     const tagOffset = sealedBytes.length - TAG_SIZE_BYTES
     if (tagOffset < NONCE_SIZE_BYTES) return null
     // Copies, because a native binding may read a view's whole underlying buffer.
@@ -35,11 +56,12 @@ export function createAesCipher<Bytes extends Uint8Array>(crypto: NodeStyleCrypt
     const decryptor = crypto.createDecryptor(crypto.encodeText(parameters.key, 'hex'), nonce)
     decryptor.setAAD(crypto.encodeText(parameters.associatedData, 'utf8'))
     decryptor.setAuthTag(tag)
-    const ciphertext = crypto.wrapBytes(sealedBytes.subarray(NONCE_SIZE_BYTES, tagOffset))
-    const plaintext = decryptor.update(ciphertext)
+    const ciphertext = sealedBytes.subarray(NONCE_SIZE_BYTES, tagOffset)
+    const plaintext = allocateBytes(ciphertext.length, buffer)
+    transformBytes(decryptor, ciphertext, plaintext)
     try {
       decryptor.final()
-      return plaintext
+      return crypto.wrapBytes(plaintext)
     } catch {
       return null
     }
@@ -49,25 +71,23 @@ export function createAesCipher<Bytes extends Uint8Array>(crypto: NodeStyleCrypt
     generateRandomBytes: async (byteCount) => crypto.randomBytes(byteCount),
     computeHmac: async (key, message) =>
       crypto.createHmac('sha256', key).update(message).digest('hex'),
-    async encrypt(plaintext, parameters) {
+    async encrypt(plaintext, parameters, buffer) {
       const nonce = crypto.randomBytes(NONCE_SIZE_BYTES)
       const encryptor = crypto.createEncryptor(crypto.encodeText(parameters.key, 'hex'), nonce)
       encryptor.setAAD(crypto.encodeText(parameters.associatedData, 'utf8'))
-      const ciphertext = encryptor.update(
-        typeof plaintext === 'string'
-          ? crypto.encodeText(plaintext, 'utf8')
-          : crypto.wrapBytes(plaintext)
-      )
-      // GCM is a stream mode: this call computes the tag and returns no bytes.
-      encryptor.final()
+      const bytes = typeof plaintext === 'string' ? crypto.encodeText(plaintext, 'utf8') : plaintext
 
-      const sealedBytes = new Uint8Array(NONCE_SIZE_BYTES + ciphertext.length + TAG_SIZE_BYTES)
+      const tagOffset = NONCE_SIZE_BYTES + bytes.length
+      const sealedBytes = allocateBytes(tagOffset + TAG_SIZE_BYTES, buffer)
       sealedBytes.set(nonce)
-      sealedBytes.set(ciphertext, NONCE_SIZE_BYTES)
-      sealedBytes.set(encryptor.getAuthTag(), NONCE_SIZE_BYTES + ciphertext.length)
+      transformBytes(encryptor, bytes, sealedBytes.subarray(NONCE_SIZE_BYTES))
+      // Computes the tag, and returns no bytes.
+      encryptor.final()
+      sealedBytes.set(encryptor.getAuthTag(), tagOffset)
       return sealedBytes
     },
-    decryptBytes: async (sealedBytes, parameters) => decrypt(sealedBytes, parameters),
+    decryptBytes: async (sealedBytes, parameters, buffer) =>
+      decrypt(sealedBytes, parameters, buffer),
     decryptText: async (sealedBytes, parameters) =>
       decrypt(sealedBytes, parameters)?.toString() ?? null,
   }

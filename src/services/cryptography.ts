@@ -5,15 +5,26 @@ export interface CipherParameters {
   associatedData: string
 }
 
-/** AES-256-GCM and HMAC-SHA-256. Text is encoded as UTF-8. */
+export const NONCE_SIZE_BYTES = 12
+export const TAG_SIZE_BYTES = 16
+
+/** AES-256-GCM and HMAC-SHA-256. Text is encoded as UTF-8. A result may be a view of `buffer`. */
 export interface Cipher {
   generateRandomBytes(byteCount: number): Promise<Uint8Array>
   /** Returns the digest as lower-case hexadecimal. */
   computeHmac(key: string, message: string): Promise<string>
-  /** Returns a random 12-byte nonce, the ciphertext and the 16-byte tag, in that order. */
-  encrypt(plaintext: Uint8Array | string, parameters: CipherParameters): Promise<Uint8Array>
+  /** Returns a random nonce, the ciphertext and the tag, in that order. */
+  encrypt(
+    plaintext: Uint8Array | string,
+    parameters: CipherParameters,
+    buffer?: ArrayBuffer
+  ): Promise<Uint8Array>
   /** Resolves to null when `sealedBytes` fails authentication. */
-  decryptBytes(sealedBytes: Uint8Array, parameters: CipherParameters): Promise<Uint8Array | null>
+  decryptBytes(
+    sealedBytes: Uint8Array,
+    parameters: CipherParameters,
+    buffer?: ArrayBuffer
+  ): Promise<Uint8Array | null>
   /** Resolves to null when `sealedBytes` fails authentication. */
   decryptText(sealedBytes: Uint8Array, parameters: CipherParameters): Promise<string | null>
 }

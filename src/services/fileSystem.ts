@@ -29,8 +29,13 @@ export interface FileSystem {
   hashFile(path: string): Promise<string>
   readText(path: string): Promise<string>
   writeText(path: string, text: string): Promise<void>
-  /** Returns fewer than `byteCount` bytes only at the end of the file. */
-  readBytes(path: string, offsetBytes: number, byteCount: number): Promise<Uint8Array>
+  /** Returns fewer than `byteCount` bytes only at the end of the file. May return a view of `buffer`. */
+  readBytes(
+    path: string,
+    offsetBytes: number,
+    byteCount: number,
+    buffer?: ArrayBuffer
+  ): Promise<Uint8Array>
   /** Creates the file when it is missing. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>
 }

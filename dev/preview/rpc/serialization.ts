@@ -24,7 +24,8 @@ export function serializeMessage(message: unknown): Uint8Array<ArrayBuffer> {
   let attachmentByteCount = 0
 
   function encodeValue(value: unknown): unknown {
-    if (value === undefined) return { $type: 'undefined' }
+    // Services take an `ArrayBuffer` only as optional storage, which two processes cannot share.
+    if (value === undefined || value instanceof ArrayBuffer) return { $type: 'undefined' }
     if (typeof value === 'number' && !Number.isFinite(value)) {
       return { $type: 'number', text: String(value) }
     }

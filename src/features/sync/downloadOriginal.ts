@@ -39,9 +39,7 @@ async function downloadChunks(
   await ensureFreeSpace(core, item.original.size_bytes - offsetBytes + RECORDING_RESERVE_BYTES)
   for (const chunk of chunks.slice(offsetBytes / CHUNK_SIZE_BYTES)) {
     throwIfAborted(options.signal)
-    const bytes = await vault.getChunk(chunk)
-    if (!bytes) throw new MissingChunkError()
-    await fileSystem.appendBytes(path, bytes)
+    if (!(await vault.downloadChunk(chunk, path))) throw new MissingChunkError()
     options.onProgress?.(chunk.offsetBytes / item.original.size_bytes)
   }
 

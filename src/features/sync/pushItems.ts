@@ -49,11 +49,7 @@ async function uploadOriginal(
       throwIfAborted(options.signal)
       if (await isItemDeleted(core, item.id)) return
 
-      const bytes = await core.fileSystem.readBytes(path, chunk.offsetBytes, chunk.sizeBytes)
-      if (bytes.length !== chunk.sizeBytes) {
-        throw new DamagedItemError(`The original of id (${item.id}) is shorter than its row states`)
-      }
-      await vault.putChunk(chunk, bytes)
+      await vault.uploadChunk(chunk, path)
       await core.database.executeBatch([buildMergedObjectStatement(chunk.name)])
       options.onProgress?.(chunk.offsetBytes / item.original.size_bytes)
     }

@@ -84,10 +84,12 @@ export function createDriveStore(fileSystem: FileSystem): CloudStore {
         signal,
         uploadSizeBytes: bytes.length,
       }),
-    getObject: (name, signal) =>
+    getObject: (name, signal, buffer) =>
       runAuthorized(
         async (storage) => {
-          const bytes = await downloadBytes(storage, fileSystem, name).catch(ignoreMissingFile)
+          const bytes = await downloadBytes(storage, fileSystem, name, buffer).catch(
+            ignoreMissingFile
+          )
           // An upload creates an empty file first.
           return bytes?.length ? bytes : null
         },

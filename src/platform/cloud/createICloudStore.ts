@@ -58,11 +58,11 @@ export function createICloudStore(fileSystem: FileSystem): CloudStore {
         const code = state === 'overquota' ? 'cloud-full' : 'failed'
         throw new ServiceError(code, `The upload of name (${name}) ended in state (${state})`)
       }),
-    getObject: (name, signal) =>
+    getObject: (name, signal, buffer) =>
       runSignedIn(async () => {
         const state = await waitForTransfer(() => container.requestDownload(name), signal)
         if (state === 'missing') return null
-        const bytes = await downloadBytes(storage, fileSystem, name)
+        const bytes = await downloadBytes(storage, fileSystem, name, buffer)
         await container.evictFile(name)
         return bytes
       }),

@@ -20,11 +20,12 @@ export function uploadBytes(
 export function downloadBytes(
   storage: CloudStorage,
   fileSystem: FileSystem,
-  name: string
+  name: string,
+  buffer?: ArrayBuffer
 ): Promise<Uint8Array> {
   return runInTemporaryDirectory(fileSystem, async (directory) => {
     const path = `${directory}/object`
     await storage.downloadFile(`/${name}`, path)
-    return fileSystem.readBytes(path, 0, await fileSystem.getFileSize(path))
+    return fileSystem.readBytes(path, 0, await fileSystem.getFileSize(path), buffer)
   })
 }

@@ -4,12 +4,18 @@ import { join } from 'node:path'
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { jsonMutationArbitrary } from '@dev/testing/jsonMutations'
-import { createSyncingPhone, describeLibrary, joinNewPhone } from '@dev/testing/syncedPhones'
+import {
+  addStoredRecording,
+  createSyncingPhone,
+  describeLibrary,
+  joinNewPhone,
+} from '@dev/testing/syncedPhones'
 import { addEveryKindOfItem } from '@dev/testing/testLibrary'
 import { findRecording } from '@/features/recordings/recording'
+import type { RecordingItem } from '../items/libraryItem'
 import { readLocalItem } from '../items/readLocalItem'
 import { readRecoveryCode } from './syncKeys'
-import { DamagedObjectError, openVault } from './vault'
+import { CHUNK_SIZE_BYTES, DamagedObjectError, openVault } from './vault'
 
 async function createUploadedRecord() {
   const phone = await createSyncingPhone()
@@ -23,15 +29,41 @@ async function createUploadedRecord() {
   return { phone, vault, item, name, key, path: join(phone.cloudDirectory, name) }
 }
 
+function decryptObject(path: string, key: Buffer, associatedData: string) {
+  const bytes = readFileSync(path)
+  const decipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, 12))
+  decipher.setAAD(Buffer.from(associatedData)).setAuthTag(bytes.subarray(-16))
+  return Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()])
+}
+
 it('stores a record in the documented format', async () => {
   const { item, name, key, path } = await createUploadedRecord()
-  const bytes = readFileSync(path)
 
-  const decipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, 12))
-  decipher.setAAD(Buffer.from(name)).setAuthTag(bytes.subarray(-16))
-  const plaintext = Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()])
+  expect(JSON.parse(decryptObject(path, key, name).toString())).toEqual(item)
+})
 
-  expect(JSON.parse(plaintext.toString())).toEqual(item)
+it('stores the chunks of an original in the documented format', async () => {
+  const { phone, vault, key } = await createUploadedRecord()
+  const id = await addStoredRecording(phone, { sizeBytes: CHUNK_SIZE_BYTES + 100_000 })
+  await phone.syncEngine.syncNow()
+  const { item, originalPath } = (await readLocalItem(phone, id))!
+
+  const plaintexts = (await vault.listChunks(item as RecordingItem)).map(({ name }, index) =>
+    decryptObject(join(phone.cloudDirectory, name), key, `${name} ${index}/2`)
+  )
+
+  expect(Buffer.concat(plaintexts).equals(readFileSync(originalPath!))).toBe(true)
+})
+
+it('keeps the chunks of concurrent transfers apart', async () => {
+  const first = await createSyncingPhone()
+  for (let index = 0; index < 6; index++) {
+    await addStoredRecording(first, { sizeBytes: 2 * CHUNK_SIZE_BYTES + index })
+  }
+
+  const second = await joinNewPhone(first)
+
+  expect(await describeLibrary(second)).toEqual(await describeLibrary(first))
 })
 
 it('uses a fresh nonce for each upload', async () => {

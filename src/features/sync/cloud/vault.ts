@@ -1,12 +1,13 @@
 import { jsonColumn } from '@/database/rows'
-import type { CloudStore } from '@/services/cloudStore'
 import type { Cipher } from '@/services/cryptography'
+import type { Services } from '@/services/services'
 import {
   DamagedItemError,
   libraryItemSchema,
   type LibraryItem,
   type RecordingItem,
 } from '../items/libraryItem'
+import { createChunkBufferPool } from './chunkBuffers'
 import { buildObjectName, KEY_ID_LENGTH, OBJECT_TYPES, TAG_LENGTH } from './objectNames'
 
 export const CHUNK_SIZE_BYTES = 1024 ** 2
@@ -38,9 +39,10 @@ export interface Vault {
   /** Resolves to null for a missing object, and rejects with a `DamagedObjectError`. */
   getRecord(name: string): Promise<LibraryItem | null>
   listChunks(item: RecordingItem): Promise<Chunk[]>
-  putChunk(chunk: Chunk, bytes: Uint8Array): Promise<void>
-  /** Resolves to null for a missing object, and rejects with a `DamagedObjectError`. */
-  getChunk(chunk: Chunk): Promise<Uint8Array | null>
+  /** Reads `chunk` from the original at `path`. Rejects with a `DamagedItemError` if that is too short. */
+  uploadChunk(chunk: Chunk, path: string): Promise<void>
+  /** Appends `chunk` to `path`. Resolves to false for a missing object, and rejects with a `DamagedObjectError`. */
+  downloadChunk(chunk: Chunk, path: string): Promise<boolean>
 }
 
 const recordSchema = jsonColumn(libraryItemSchema)
@@ -50,13 +52,14 @@ export async function computeKeyId(cipher: Cipher, recoveryCode: string): Promis
 }
 
 export async function openVault(
-  { cipher, cloudStore }: { cipher: Cipher; cloudStore: CloudStore },
+  { cipher, cloudStore, fileSystem }: Pick<Services, 'cipher' | 'cloudStore' | 'fileSystem'>,
   recoveryCode: string,
   signal?: AbortSignal
 ): Promise<Vault> {
   const keyId = await computeKeyId(cipher, recoveryCode)
   const key = await cipher.computeHmac(recoveryCode, 'tonewell content key')
   const namingKey = await cipher.computeHmac(recoveryCode, 'tonewell naming key')
+  const runWithBuffers = createChunkBufferPool(CHUNK_SIZE_BYTES)
 
   async function computeTag(message: string): Promise<string> {
     return (await cipher.computeHmac(namingKey, message)).slice(0, TAG_LENGTH)
@@ -99,15 +102,29 @@ export async function openVault(
         return { name, offsetBytes, sizeBytes, associatedData: `${name} ${index}/${chunkCount}` }
       })
     },
-    async putChunk({ name, associatedData }, bytes) {
-      await cloudStore.putObject(name, await cipher.encrypt(bytes, { key, associatedData }), signal)
-    },
-    async getChunk({ name, associatedData, sizeBytes }) {
-      const sealedBytes = await cloudStore.getObject(name, signal)
-      if (!sealedBytes) return null
-      const bytes = await cipher.decryptBytes(sealedBytes, { key, associatedData })
-      if (bytes?.length !== sizeBytes) throw new DamagedObjectError(name)
-      return bytes
-    },
+    uploadChunk: ({ name, associatedData, offsetBytes, sizeBytes }, path) =>
+      runWithBuffers(async (buffers) => {
+        const bytes = await fileSystem.readBytes(path, offsetBytes, sizeBytes, buffers.plaintext)
+        if (bytes.length !== sizeBytes) {
+          throw new DamagedItemError(
+            `The original at path (${path}) is shorter than its row states`
+          )
+        }
+        const sealedBytes = await cipher.encrypt(bytes, { key, associatedData }, buffers.sealed)
+        await cloudStore.putObject(name, sealedBytes, signal)
+      }),
+    downloadChunk: ({ name, associatedData, sizeBytes }, path) =>
+      runWithBuffers(async (buffers) => {
+        const sealedBytes = await cloudStore.getObject(name, signal, buffers.sealed)
+        if (!sealedBytes) return false
+        const bytes = await cipher.decryptBytes(
+          sealedBytes,
+          { key, associatedData },
+          buffers.plaintext
+        )
+        if (bytes?.length !== sizeBytes) throw new DamagedObjectError(name)
+        await fileSystem.appendBytes(path, bytes)
+        return true
+      }),
   }
 }
