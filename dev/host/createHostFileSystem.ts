@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import { createReadStream, existsSync, mkdirSync } from 'node:fs'
+import { createReadStream, existsSync, mkdirSync, statSync } from 'node:fs'
 import fs, { type FileHandle } from 'node:fs/promises'
 import { join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
@@ -21,14 +21,11 @@ async function runWithFile<Result>(
 
 async function listDirectory(path: string): Promise<DirectoryEntry[]> {
   const names = existsSync(path) ? await fs.readdir(path) : []
-  const entries = await Promise.all(
-    names.map(async (name) => {
-      // An entry can be deleted while the directory is listed.
-      const stats = await fs.stat(join(path, name)).catch(() => null)
-      return stats ? [{ name, isDirectory: stats.isDirectory(), sizeBytes: stats.size }] : []
-    })
-  )
-  return entries.flat()
+  return names.flatMap((name) => {
+    // An entry can be deleted while the directory is listed.
+    const stats = statSync(join(path, name), { throwIfNoEntry: false })
+    return stats ? [{ name, isDirectory: stats.isDirectory(), sizeBytes: stats.size }] : []
+  })
 }
 
 async function hashFile(path: string): Promise<string> {
